@@ -1,0 +1,41 @@
+import type { TFunction } from 'i18next';
+
+import type { MeasureKey } from '@/types/measures';
+import type { RecordingSummary } from '@/types/recording';
+
+/** HealthKit's classifications, then the names of the Withings `afib` codes. */
+const KNOWN_CLASSIFICATIONS = [
+  'sinusRhythm',
+  'atrialFibrillation',
+  'inconclusiveLowHeartRate',
+  'inconclusiveHighHeartRate',
+  'inconclusivePoorReading',
+  'inconclusiveOther',
+  'afibNegative',
+  'afibPositive',
+  'afibInconclusive',
+] as const;
+
+/** Translates a known `deviceClassification`, and returns any other as the source gave it. */
+export function getWatchLabel(t: TFunction, deviceClassification: string): string {
+  const known = KNOWN_CLASSIFICATIONS.find((name) => name === deviceClassification);
+  return known ? t(`measures.watchLabels.${known}`) : deviceClassification;
+}
+
+/** Returns a short phrase that says why the measure `key` has no value in a recording. */
+export function getMissingValueReason(
+  t: TFunction,
+  recording: Pick<RecordingSummary, 'unreadableReason' | 'missingWaveReasons'>,
+  key: MeasureKey,
+): string {
+  const { unreadableReason, missingWaveReasons: reasons } = recording;
+  if (unreadableReason) return t(`measures.unreadableReasons.${unreadableReason}`);
+  if (key === 'SDNN' || key === 'RMSSD') return t('measures.missingReasons.hrv');
+  if (reasons.qrs) return t('measures.missingReasons.noQrs');
+  if (key === 'P' || key === 'PR') {
+    if (reasons.p && reasons.p !== 'noQrs') return t(`measures.missingReasons.p.${reasons.p}`);
+  } else if (reasons.t && reasons.t !== 'noQrs') {
+    return t(`measures.missingReasons.t.${reasons.t}`);
+  }
+  return t('measures.notMeasured');
+}

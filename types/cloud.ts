@@ -1,0 +1,5 @@
+import type { AuthClient } from './account';
+
+export interface CloudServices {
+  auth: AuthClient;
+}
