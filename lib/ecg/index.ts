@@ -1,0 +1,14 @@
+export { analyzeEcg } from './analyzeEcg';
+export { filterEcg } from './filter';
+export { HISTOGRAM_BIN_WIDTH_MS, listPoincarePoints, type PoincarePoint } from './hrv';
+export {
+  computeHrvSpectrum,
+  HF_BAND,
+  LF_BAND,
+  MIN_LF_DURATION_S,
+  type FrequencyBand,
+  type SpectrumPoint,
+} from './hrvSpectrum';
+export { computeIntervals, computeQtcMs } from './intervals';
+export { areMarkersValid, getMarkerLimitsMs, MARKER_NAMES, type EditableBeat } from './markers';
+export { ANALYSIS_VERSION, createUnreadableResult } from './result';
