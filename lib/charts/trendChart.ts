@@ -1,0 +1,150 @@
+import { pairs } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import type { NumberedNote } from '@/lib/trends/notes';
+import { isGoodReading, type Reading } from '@/lib/trends/readings';
+import type { Threshold } from '@/types/measures';
+import type { TimeRange } from '@/types/recording';
+
+import { buildLinePath, type Rectangle, type Scale } from './geometry';
+import { buildNoteGuidePath, layoutNoteMarkers, type NoteMarker } from './noteMarkers';
+import { getTimeTicks, type TimeTick } from './timeAxis';
+import {
+  buildPointPaths,
+  EDITED_RING_RADIUS_RATIO,
+  getDailyMedians,
+  getNotableReadings,
+  getTrendValue,
+  type PointPaths,
+  type TrendPoint,
+  type TrendValue,
+} from './trendPoints';
+import { layoutValueAxis, type ValueTick } from './valueAxis';
+
+export interface TrendChartOptions {
+  /** Oldest first, all inside `timeRange`. */
+  readings: Reading[];
+  timeRange: TimeRange;
+  /** Every symbol stays inside it. Tick labels and note markers go around it. */
+  plot: Rectangle;
+  threshold?: Threshold | null;
+  notes?: NumberedNote[];
+  /** The radius of a dot. Crowded charts use less. */
+  pointRadius?: number;
+  noteMarkerSize?: number;
+  minTimeTickSpacing?: number;
+  minValueTickSpacing?: number;
+  /** Draws daily medians. The default is `isDensePeriod(readings)`. */
+  isDense?: boolean;
+}
+
+export interface TrendChartLayout {
+  getX: Scale;
+  getY: Scale;
+  timeTicks: TimeTick[];
+  valueTicks: ValueTick[];
+  /** The visible part of the threshold's range. */
+  band: Rectangle | null;
+  /** Joins the good readings, or the daily medians when `isDense`. */
+  linePath: string;
+  /** The line's segments across long times without a reading, to be drawn dashed. */
+  gapPath: string;
+  points: TrendPoint[];
+  pointPaths: PointPaths;
+  /** The radius that `pointPaths` uses. */
+  pointRadius: number;
+  noteMarkers: NoteMarker[];
+  noteGuidePath: string;
+  isDense: boolean;
+}
+
+const MAX_SPARSE_READING_COUNT = 120;
+const MIN_DENSE_DURATION_MS = 5 * millisecondsInDay;
+const MIN_GAP_MS = 14 * millisecondsInDay;
+const MIN_GAP_RATIO = 0.1;
+const MIN_RADIUS_RATIO = 0.6;
+
+export function isDensePeriod(readings: Reading[]): boolean {
+  if (readings.length <= MAX_SPARSE_READING_COUNT) return false;
+  const [first, last] = [readings[0], readings[readings.length - 1]];
+  return last.recording.startedAt - first.recording.startedAt >= MIN_DENSE_DURATION_MS;
+}
+
+function buildLinePaths(
+  points: TrendPoint[],
+  { from, to }: TimeRange,
+): Pick<TrendChartLayout, 'linePath' | 'gapPath'> {
+  const minGapMs = Math.max(MIN_GAP_MS, (to - from) * MIN_GAP_RATIO);
+  const segments = [points.slice(0, 1)];
+  let gapPath = '';
+  for (const [previous, point] of pairs(points)) {
+    if (point.timestamp - previous.timestamp > minGapMs) {
+      gapPath += buildLinePath([previous, point]);
+      segments.push([]);
+    }
+    segments[segments.length - 1].push(point);
+  }
+  return { linePath: segments.map(buildLinePath).join(''), gapPath };
+}
+
+function getBand({ minMs, maxMs }: Threshold, plot: Rectangle, getY: Scale): Rectangle {
+  const top = Math.max(plot.y, getY(maxMs));
+  const bottom = Math.min(plot.y + plot.height, getY(minMs));
+  return { x: plot.x, y: top, width: plot.width, height: Math.max(0, bottom - top) };
+}
+
+/** Lays out one measure over a true time axis. The defaults suit a phone screen, in points. */
+export function layoutTrendChart({
+  readings,
+  timeRange,
+  plot,
+  threshold = null,
+  notes = [],
+  pointRadius: maxRadius = 3.5,
+  noteMarkerSize = 16,
+  minTimeTickSpacing = 60,
+  minValueTickSpacing = 24,
+  isDense = isDensePeriod(readings),
+}: TrendChartOptions): TrendChartLayout {
+  const inset = maxRadius * EDITED_RING_RADIUS_RATIO + 1;
+  const getX = scaleLinear(
+    [timeRange.from, timeRange.to],
+    [plot.x + inset, plot.x + plot.width - inset],
+  );
+  const { getY, ticks: valueTicks } = layoutValueAxis({
+    values: readings.map(({ value }) => value),
+    threshold,
+    top: plot.y + inset,
+    bottom: plot.y + plot.height - inset,
+    minTickSpacing: minValueTickSpacing,
+  });
+
+  function locatePoint({ timestamp, value, kind, reading }: TrendValue): TrendPoint {
+    return { x: getX(timestamp), y: getY(value), timestamp, value, kind, reading };
+  }
+
+  const plottedReadings = isDense ? getNotableReadings(readings) : readings;
+  const readingPoints = plottedReadings.map(getTrendValue).map(locatePoint);
+  const linePoints = isDense
+    ? getDailyMedians(readings).map(locatePoint)
+    : readingPoints.filter(({ reading }) => reading && isGoodReading(reading));
+  const points = isDense ? [...linePoints, ...readingPoints] : readingPoints;
+  const uncrowdedRadius = plot.width / Math.max(1, points.length) / 3;
+  const pointRadius = Math.min(maxRadius, Math.max(maxRadius * MIN_RADIUS_RATIO, uncrowdedRadius));
+  const noteOptions = { notes, plot, getX, size: noteMarkerSize };
+  return {
+    getX,
+    getY,
+    timeTicks: getTimeTicks(timeRange, getX, minTimeTickSpacing),
+    valueTicks,
+    band: threshold && getBand(threshold, plot, getY),
+    ...buildLinePaths(linePoints, timeRange),
+    points,
+    pointPaths: buildPointPaths(points, pointRadius),
+    pointRadius,
+    noteMarkers: layoutNoteMarkers(noteOptions),
+    noteGuidePath: buildNoteGuidePath(noteOptions),
+    isDense,
+  };
+}

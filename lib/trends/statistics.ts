@@ -1,0 +1,69 @@
+import { greatest, least, median, sort } from 'd3-array';
+
+import type { MeasureKey } from '@/types/measures';
+import type { RecordingFilters, RecordingSummary } from '@/types/recording';
+
+import { getReadings, isGoodReading, type Reading } from './readings';
+
+const BASELINE_READING_COUNT = 3;
+
+export interface MeasureStatistics {
+  /** Every value of the period, oldest first. Its length is the "of" in "2 of 27". */
+  readings: Reading[];
+  /** `latest`, `lowest` and `highest` may be noisy, so that an extreme is never hidden. */
+  latest: Reading | null;
+  lowest: Reading | null;
+  highest: Reading | null;
+  /** The median of the first three good readings. It needs a fourth to be compared with. */
+  baseline: Reading | null;
+  /** `latest` minus `baseline`. */
+  change: number | null;
+  /** The rounded median of the good readings. */
+  median: number | null;
+  aboveCount: number;
+  belowCount: number;
+}
+
+function findBaseline(goodReadings: Reading[]): Reading | null {
+  if (goodReadings.length <= BASELINE_READING_COUNT) return null;
+  const [, middle] = sort(goodReadings.slice(0, BASELINE_READING_COUNT), ({ value }) => value);
+  return middle;
+}
+
+/** Among equal values, a good reading wins over a noisy one, and then the newer one wins. */
+export function findExtremes(readings: Reading[]): Pick<MeasureStatistics, 'lowest' | 'highest'> {
+  const candidates = [
+    ...readings.filter((reading) => !isGoodReading(reading)),
+    ...readings.filter(isGoodReading),
+  ].reverse();
+  return {
+    lowest: least(candidates, ({ value }) => value) ?? null,
+    highest: greatest(candidates, ({ value }) => value) ?? null,
+  };
+}
+
+/**
+ * Summarizes the measure `key` over `recordings`, which may be in any order. With
+ * `outOfRangeOnly` the first recordings are a biased sample, so there is no baseline.
+ */
+export function computeMeasureStatistics(
+  recordings: readonly RecordingSummary[],
+  key: MeasureKey,
+  { outOfRangeOnly }: Pick<RecordingFilters, 'outOfRangeOnly'> = { outOfRangeOnly: false },
+): MeasureStatistics {
+  const readings = getReadings(recordings, key);
+  const goodReadings = readings.filter(isGoodReading);
+  const latest = readings.at(-1) ?? null;
+  const baseline = outOfRangeOnly ? null : findBaseline(goodReadings);
+  const medianValue = median(goodReadings, ({ value }) => value);
+  return {
+    readings,
+    latest,
+    ...findExtremes(readings),
+    baseline,
+    change: latest && baseline ? latest.value - baseline.value : null,
+    median: medianValue === undefined ? null : Math.round(medianValue),
+    aboveCount: readings.filter(({ rangeSide }) => rangeSide === 'above').length,
+    belowCount: readings.filter(({ rangeSide }) => rangeSide === 'below').length,
+  };
+}
