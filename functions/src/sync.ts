@@ -1,0 +1,29 @@
+import type { WithingsHeader, WithingsHeaderPage, WithingsRecording } from '@/types/withings';
+import { warn } from 'firebase-functions/logger';
+
+
+import { runWithAccessToken } from './accessToken';
+import { hasReason } from './errors';
+import { fetchHeaderPage, fetchRecording } from './withings/heart';
+
+export function listHeaders(uid: string, offset: number | null): Promise<WithingsHeaderPage> {
+  return runWithAccessToken(uid, (accessToken) => fetchHeaderPage(accessToken, offset));
+}
+
+/** Omits a recording that Withings fails to deliver. The app requests it again at its next sync. */
+export async function downloadRecordings(
+  uid: string,
+  headers: WithingsHeader[],
+): Promise<WithingsRecording[]> {
+  const recordings: WithingsRecording[] = [];
+  // Sequential, because all users share a limit of 120 requests a minute.
+  for (const header of headers) {
+    try {
+      recordings.push(await runWithAccessToken(uid, (token) => fetchRecording(token, header)));
+    } catch (error) {
+      if (!hasReason(error, 'unavailable')) throw error;
+      warn(`A recording was omitted. ${error}`);
+    }
+  }
+  return recordings;
+}
