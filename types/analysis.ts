@@ -88,6 +88,7 @@ export interface EcgResult extends SignalAnalysis {
 export interface Analysis extends SignalAnalysis {
   recordingId: string;
   automaticMarkers: Markers;
+  automaticMissingWaveReasons: MissingWaveReasons;
   edited: boolean;
   /** Epoch ms of the last Save or Reset of the markers. */
   markersUpdatedAt: number | null;

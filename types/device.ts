@@ -48,6 +48,8 @@ export interface AuthBrowser {
 export interface DatePickerProps {
   value: Date;
   onChange: (date: Date) => void;
+  /** Called when a picker that is a dialog has closed. The owner then unmounts it. */
+  onClose: () => void;
   minimumDate?: Date;
   maximumDate?: Date;
   /** BCP 47 tag. */

@@ -24,3 +24,8 @@ export interface Alert {
   createdAt: number;
   read: boolean;
 }
+
+export interface AlertListItem extends Alert {
+  side: RangeSide;
+  recordingStartedAt: number;
+}

@@ -74,3 +74,12 @@ export interface SourceLink {
   status: 'connected' | 'expired' | 'revoked';
   lastSyncAt: number | null;
 }
+
+export interface DeletedRecordingSummary extends RecordingSummary {
+  deletedAt: number;
+}
+
+/** What remains of a purged recording, so that it is never imported again. */
+export interface Tombstone extends Pick<Recording, 'id' | 'source' | 'externalId'> {
+  deletedAt: number;
+}
