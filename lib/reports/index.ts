@@ -1,9 +1,17 @@
+import { sortOldestFirst } from '@/lib/trends/readings';
+import { computeMeasureStatistics } from '@/lib/trends/statistics';
 import type { Recording } from '@/types/recording';
 
-import { getPageSize } from './paper';
+import { countRecordingPages, layoutEcgReport } from './ecg/pages';
+import { renderDocument, type ReportLayout } from './parts/document';
+import { redactNotes, redactPerson } from './privacy';
+import { selectFeaturedBeats } from './trend/beats';
+import { createTrendModel } from './trend/model';
+import { layoutTrendReport } from './trend/pages';
 import type {
   EcgReportItem,
   RenderedReport,
+  RenderSettings,
   ReportContext,
   ReportSettings,
   TrendReportInput,
@@ -19,31 +27,62 @@ export type {
   TrendSelection,
 };
 
-/** Returns the ids of the recordings whose analysis `renderTrendReport` needs. */
-export function getTrendDetailIds({ recordings }: TrendSelection): string[] {
-  return recordings.filter(({ edited }) => edited).map(({ id }) => id);
+// Every entry point redacts its input, so no renderer receives what it must not print.
+
+function redactSettings({ personalDetails, privacy, ...settings }: ReportSettings): RenderSettings {
+  return { ...settings, person: redactPerson(personalDetails, privacy, settings.createdAt) };
 }
 
-export function countTrendReportPages(
-  _selection: TrendSelection,
-  _settings: ReportSettings,
-): number {
-  return 1;
+function layoutRedactedTrendReport(
+  { recordings, filters, details }: TrendReportInput,
+  settings: ReportSettings,
+): ReportLayout {
+  const redacted = recordings.map((recording) => redactNotes(recording, settings.privacy));
+  const model = createTrendModel({ recordings: redacted, filters }, redactSettings(settings));
+  return layoutTrendReport(model, (recordingId) => {
+    const detail = details.get(recordingId);
+    if (!detail) throw new RangeError(`details has no entry for recordingId ${recordingId}`);
+    return detail;
+  });
+}
+
+/** Returns the ids of the recordings whose analysis `renderTrendReport` needs. */
+export function getTrendDetailIds({ recordings, filters }: TrendSelection): string[] {
+  const qtc = computeMeasureStatistics(recordings, 'QTc', filters);
+  const featured = selectFeaturedBeats(sortOldestFirst(recordings), qtc).map(
+    ({ recording }) => recording,
+  );
+  const edited = recordings.filter((recording) => recording.edited);
+  return [...new Set([...featured, ...edited].map(({ id }) => id))];
+}
+
+/** Paginates without drawing a chart or formatting a row. */
+export function countTrendReportPages(selection: TrendSelection, settings: ReportSettings): number {
+  return layoutRedactedTrendReport({ ...selection, details: new Map() }, settings).pages.length;
 }
 
 export function renderTrendReport(input: TrendReportInput, context: ReportContext): RenderedReport {
-  const pageSize = getPageSize(context.paper, 'portrait');
-  return { html: `<!DOCTYPE html><p>${input.recordings.length}</p>`, pageCount: 1, pageSize };
+  return renderDocument(
+    redactSettings(context),
+    layoutRedactedTrendReport(input, context),
+    context.fonts,
+  );
 }
 
-export function countEcgReportPages(_recording: Recording, _settings: ReportSettings): number {
-  return 1;
+/** Returns how many pages `renderEcgReport` gives to `recording`. It needs no samples. */
+export function countEcgReportPages(recording: Recording, settings: ReportSettings): number {
+  return countRecordingPages(redactSettings(settings), redactNotes(recording, settings.privacy));
 }
 
+/** Starts each of `items` on a new page, in the given order. */
 export function renderEcgReport(
   items: readonly EcgReportItem[],
   context: ReportContext,
 ): RenderedReport {
-  const pageSize = getPageSize(context.paper, 'landscape');
-  return { html: `<!DOCTYPE html><p>${items.length}</p>`, pageCount: 1, pageSize };
+  const settings = redactSettings(context);
+  const redacted = items.map((item) => ({
+    ...item,
+    recording: redactNotes(item.recording, context.privacy),
+  }));
+  return renderDocument(settings, layoutEcgReport(settings, redacted), context.fonts);
 }

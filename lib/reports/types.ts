@@ -46,6 +46,8 @@ export interface TrendSelection {
 
 export type TrendRecordingDetail = MedianBeat & Pick<Analysis, 'automaticMarkers'>;
 
+export type DetailLookup = (recordingId: string) => TrendRecordingDetail;
+
 export interface TrendReportInput extends TrendSelection {
   /** The analysis of each recording id that `getTrendDetailIds` returns. */
   details: ReadonlyMap<string, TrendRecordingDetail>;

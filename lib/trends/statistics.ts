@@ -7,6 +7,8 @@ import { getReadings, isGoodReading, type Reading } from './readings';
 
 const BASELINE_READING_COUNT = 3;
 
+type StatisticsFilters = Pick<RecordingFilters, 'outOfRangeOnly'>;
+
 export interface MeasureStatistics {
   /** Every value of the period, oldest first. Its length is the "of" in "2 of 27". */
   readings: Reading[];
@@ -42,16 +44,11 @@ export function findExtremes(readings: Reading[]): Pick<MeasureStatistics, 'lowe
   };
 }
 
-/**
- * Summarizes the measure `key` over `recordings`, which may be in any order. With
- * `outOfRangeOnly` the first recordings are a biased sample, so there is no baseline.
- */
-export function computeMeasureStatistics(
-  recordings: readonly RecordingSummary[],
-  key: MeasureKey,
-  { outOfRangeOnly }: Pick<RecordingFilters, 'outOfRangeOnly'> = { outOfRangeOnly: false },
+/** With `outOfRangeOnly` the first readings are a biased sample, so there is no baseline. */
+export function summarizeReadings(
+  readings: Reading[],
+  { outOfRangeOnly }: StatisticsFilters,
 ): MeasureStatistics {
-  const readings = getReadings(recordings, key);
   const goodReadings = readings.filter(isGoodReading);
   const latest = readings.at(-1) ?? null;
   const baseline = outOfRangeOnly ? null : findBaseline(goodReadings);
@@ -66,4 +63,13 @@ export function computeMeasureStatistics(
     aboveCount: readings.filter(({ rangeSide }) => rangeSide === 'above').length,
     belowCount: readings.filter(({ rangeSide }) => rangeSide === 'below').length,
   };
+}
+
+/** Summarizes the measure `key` over `recordings`, which may be in any order. */
+export function computeMeasureStatistics(
+  recordings: readonly RecordingSummary[],
+  key: MeasureKey,
+  filters: StatisticsFilters = { outOfRangeOnly: false },
+): MeasureStatistics {
+  return summarizeReadings(getReadings(recordings, key), filters);
 }

@@ -1,0 +1,78 @@
+import { groups } from 'd3-array';
+
+import { MARKER_NAMES } from '@/lib/ecg';
+import { getMissingValueReason } from '@/lib/measures/labels';
+import type { RecordingDetail } from '@/types/recording';
+
+import { joinText, type RichText, translateRichText } from '../layout/text';
+import { describeMarkerChange, getAutomaticValues } from '../parts/edits';
+import { listParameters, type Parameter } from '../parts/parameters';
+import { formatList } from '../parts/phrases';
+import type { RenderSettings } from '../types';
+import { getParameterValues } from './measurements';
+
+function describeMissingValues(
+  { localizer }: RenderSettings,
+  detail: RecordingDetail,
+  parameters: Parameter[],
+): RichText[] {
+  const { t } = localizer;
+  const values = getParameterValues(detail);
+  const missing = parameters.filter(({ getValue }) => getValue(values) === null);
+  return groups(missing, ({ key }) => getMissingValueReason(t, detail.analysis, key)).map(
+    ([reason, group]) => {
+      const labels = new Set(group.map(({ key }) => t(`measures.labels.${key}`)));
+      return translateRichText(t, 'ecgReport.remarks.missing', {
+        measures: formatList(localizer, [...labels]),
+        reason,
+      });
+    },
+  );
+}
+
+function describeEdit(
+  { localizer, qtcFormula }: RenderSettings,
+  detail: RecordingDetail,
+  parameters: Parameter[],
+): RichText {
+  const { t, formatNumber } = localizer;
+  const values = getParameterValues(detail);
+  const automaticValues = getAutomaticValues(values, detail.analysis.automaticMarkers, qtcFormula);
+  const changes = MARKER_NAMES.flatMap((name) => {
+    const change = describeMarkerChange(localizer, detail.analysis, name);
+    return change
+      ? t('ecgReport.remarks.markerChange', { marker: t(`measures.markers.${name}`), change })
+      : [];
+  });
+  if (changes.length === 0) return translateRichText(t, 'ecgReport.remarks.editedUnchanged');
+  const changedValues = parameters
+    .filter(({ getValue }) => getValue(values) !== getValue(automaticValues))
+    .map(({ label: measure, getValue }) => {
+      const value = getValue(automaticValues);
+      return value === null
+        ? t('ecgReport.remarks.noAutomaticValue', { measure })
+        : t('ecgReport.remarks.automaticValue', { measure, value: formatNumber(value) });
+    });
+  return translateRichText(t, 'ecgReport.remarks.edited', {
+    changes: formatList(localizer, changes),
+    values: formatList(localizer, changedValues),
+  });
+}
+
+/** Returns what a reader must know to weigh the values: quality, missing values and edits. */
+export function writeRemarks(settings: RenderSettings, detail: RecordingDetail): RichText {
+  const { t } = settings.localizer;
+  const { analysis } = detail;
+  if (analysis.quality === 'unreadable') {
+    return translateRichText(t, 'ecgReport.remarks.unreadable', {
+      reason: getMissingValueReason(t, analysis, 'HR'),
+    });
+  }
+  const parameters = listParameters(settings);
+  const sentences = [
+    analysis.quality === 'noisy' && translateRichText(t, 'ecgReport.remarks.noisy'),
+    ...describeMissingValues(settings, detail, parameters),
+    analysis.edited && describeEdit(settings, detail, parameters),
+  ];
+  return joinText(sentences, ' ');
+}

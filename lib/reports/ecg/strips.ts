@@ -1,0 +1,137 @@
+import { extent, range } from 'd3-array';
+
+import {
+  MAJOR_GRID_MM,
+  STANDARD_GAIN_MM_PER_MV,
+  STANDARD_SPEED_MM_PER_S,
+} from '@/lib/charts/ecgGrid';
+import { buildTracePath } from '@/lib/charts/tracePath';
+import type { Localizer } from '@/lib/i18n/localizer';
+import type { Analysis, EcgSignal } from '@/types/analysis';
+
+import { markup, type Markup } from '../layout/markup';
+import type { Block } from '../layout/pagination';
+import { PT_PER_MM } from '../paper';
+import { layoutEcgPaper } from '../parts/ecgPaper';
+
+export interface Trace {
+  signal: EcgSignal;
+  durationS: number;
+  analysis: Analysis;
+}
+
+interface Strip {
+  fromS: number;
+  toS: number;
+  topMm: number;
+  heightMm: number;
+  baselineMm: number;
+}
+
+export const STRIPS_PER_PAGE = 3;
+const STRIP_DURATION_S = 10;
+/** The space for the calibration pulse, before the trace. */
+const LEAD_IN_MM = 10;
+export const PAPER_WIDTH_MM = LEAD_IN_MM + STRIP_DURATION_S * STANDARD_SPEED_MM_PER_S;
+
+/** A "30 s" recording can last 30.02 s. Such a rest runs into the margin, not onto a new page. */
+const MAX_OVERRUN_S = 0.2;
+const MAX_STRIP_HEIGHT_MM = 40;
+const MIN_STRIP_HEIGHT_MM = 20;
+/** Whole units of 0.05 mm (2 ms, 5 µV) keep the path short. */
+const TRACE_UNITS_PER_MM = 20;
+const TRACE_COLUMN_MM = 0.25;
+const TRACE_STROKE_MM = 0.26;
+const PULSE_WIDTH_MM = 0.2 * STANDARD_SPEED_MM_PER_S;
+
+export function countStrips(durationS: number): number {
+  return durationS > 0 ? Math.max(1, Math.ceil((durationS - MAX_OVERRUN_S) / STRIP_DURATION_S)) : 0;
+}
+
+/** Centres the median beat in the strip, on a major line, so that tall and inverted beats fit. */
+function getBaselineOffsetMm({ templateUv }: Analysis, stripHeightMm: number): number {
+  const [minUv = 0, maxUv = 0] = extent(templateUv);
+  const centredMm = (stripHeightMm + ((minUv + maxUv) / 1000) * STANDARD_GAIN_MM_PER_MV) / 2;
+  const snappedMm = Math.round(centredMm / MAJOR_GRID_MM) * MAJOR_GRID_MM;
+  return Math.min(stripHeightMm - MAJOR_GRID_MM, Math.max(STANDARD_GAIN_MM_PER_MV, snappedMm));
+}
+
+function getXMm({ fromS }: Strip, timeS: number): number {
+  return LEAD_IN_MM + (timeS - fromS) * STANDARD_SPEED_MM_PER_S;
+}
+
+function renderTimeLabels({ t, formatNumber }: Localizer, strip: Strip): Markup[] {
+  const lastS = Math.min(strip.toS, strip.fromS + STRIP_DURATION_S);
+  return range(strip.fromS, lastS).map(
+    (timeS) => markup`
+      <text x="${getXMm(strip, timeS)}" y="${strip.topMm + strip.heightMm - 1.5}">
+        ${t('ecgReport.seconds', { value: formatNumber(timeS) })}
+      </text>`,
+  );
+}
+
+function renderExcludedBeats({ analysis, signal }: Trace, strip: Strip): Markup | false {
+  const crosses = analysis.rPeaksIdx
+    .filter((_, beatIndex) => !analysis.beatIncluded[beatIndex])
+    .map((sampleIndex) => sampleIndex / signal.sampleRateHz)
+    .filter((timeS) => timeS >= strip.fromS && timeS < strip.toS)
+    .map(
+      (timeS) => markup`M${getXMm(strip, timeS) - 0.7},${strip.topMm + 1.8}l1.4,1.4m0-1.4l-1.4,1.4`,
+    );
+  return crosses.length > 0 && markup`<path class="excluded" d="${crosses}"/>`;
+}
+
+/** A tall beat may cross into the next strip, as on any ECG. Only the paper's edge limits it. */
+function renderTrace({ signal }: Trace, strip: Strip, paperHeightMm: number): Markup {
+  const path = buildTracePath({
+    ...signal,
+    fromS: strip.fromS,
+    toS: strip.toS,
+    unitsPerSecond: STANDARD_SPEED_MM_PER_S * TRACE_UNITS_PER_MM,
+    unitsPerMv: STANDARD_GAIN_MM_PER_MV * TRACE_UNITS_PER_MM,
+    baselineY: strip.baselineMm * TRACE_UNITS_PER_MM,
+    columnWidth: TRACE_COLUMN_MM * TRACE_UNITS_PER_MM,
+    minY: 0,
+    maxY: paperHeightMm * TRACE_UNITS_PER_MM,
+    fractionDigits: 0,
+  });
+  const pulseHeightMm = STANDARD_GAIN_MM_PER_MV;
+  const pulsePath = `M1,${strip.baselineMm}h1.5v-${pulseHeightMm}h${PULSE_WIDTH_MM}v${pulseHeightMm}h1.5`;
+  return markup`
+    <path class="ink" d="${pulsePath}"/>
+    <g class="ink" transform="translate(${LEAD_IN_MM}) scale(${1 / TRACE_UNITS_PER_MM})">
+      <path class="trace" stroke-width="${TRACE_STROKE_MM * TRACE_UNITS_PER_MM}" d="${path}"/>
+    </g>`;
+}
+
+/** Returns the strips of the recording's page `pageIndex`, as tall as `availablePt` allows. */
+export function layoutStrips(
+  localizer: Localizer,
+  trace: Trace,
+  pageIndex: number,
+  availablePt: number,
+): Block {
+  const fittingMm =
+    Math.floor(availablePt / PT_PER_MM / STRIPS_PER_PAGE / MAJOR_GRID_MM) * MAJOR_GRID_MM;
+  const heightMm = Math.max(MIN_STRIP_HEIGHT_MM, Math.min(MAX_STRIP_HEIGHT_MM, fittingMm));
+  const stripCount = countStrips(trace.durationS);
+  const firstIndex = pageIndex * STRIPS_PER_PAGE;
+  const baselineOffsetMm = getBaselineOffsetMm(trace.analysis, heightMm);
+  const strips = range(firstIndex, Math.min(stripCount, firstIndex + STRIPS_PER_PAGE)).map(
+    (stripIndex, rowIndex): Strip => ({
+      fromS: stripIndex * STRIP_DURATION_S,
+      toS: stripIndex === stripCount - 1 ? trace.durationS : (stripIndex + 1) * STRIP_DURATION_S,
+      topMm: rowIndex * heightMm,
+      heightMm,
+      baselineMm: rowIndex * heightMm + baselineOffsetMm,
+    }),
+  );
+  const paperHeightMm = strips.length * heightMm;
+  return layoutEcgPaper({ widthMm: PAPER_WIDTH_MM, heightMm: paperHeightMm }, () =>
+    strips.map((strip) => [
+      renderTimeLabels(localizer, strip),
+      renderExcludedBeats(trace, strip),
+      renderTrace(trace, strip, paperHeightMm),
+    ]),
+  );
+}

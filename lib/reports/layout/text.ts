@@ -1,0 +1,112 @@
+import { max } from 'd3-array';
+import type { ParseKeys, TFunction } from 'i18next';
+
+import { joinMarkup, markup, type Markup } from './markup';
+import type { Block } from './pagination';
+import { estimateWidthPt, type Font, wrapText } from './textMetrics';
+
+export interface TextStyle extends Font {
+  lineHeightPt: number;
+}
+
+/** Each key is a CSS class. Line heights are whole pixels (0.75 pt), which no engine rounds. */
+export const TEXT_STYLES = {
+  title: { fontSizePt: 18, lineHeightPt: 22.5, isBold: true },
+  subtitle: { fontSizePt: 9.5, lineHeightPt: 13.5 },
+  heading: { fontSizePt: 10, lineHeightPt: 13.5, isBold: true },
+  figure: { fontSizePt: 14, lineHeightPt: 16.5, isBold: true },
+  label: { fontSizePt: 8.25, lineHeightPt: 11.25, isBold: true },
+  body: { fontSizePt: 8.5, lineHeightPt: 12.75 },
+  compact: { fontSizePt: 7.75, lineHeightPt: 10.5 },
+  cell: { fontSizePt: 7.25, lineHeightPt: 9 },
+  column: { fontSizePt: 6.75, lineHeightPt: 9, isBold: true },
+  caption: { fontSizePt: 7, lineHeightPt: 9.75 },
+} satisfies Record<string, TextStyle>;
+
+export type TextStyleName = keyof typeof TEXT_STYLES;
+
+/** Inline markup, with the plain text from which its size is estimated. */
+export interface RichText {
+  plainText: string;
+  content: Markup;
+}
+
+export type Text = string | RichText;
+
+export const PHRASE_SEPARATOR = ' · ';
+
+const MIN_FONT_SCALE = 0.75;
+/** Spaces, and Thai and CJK characters, between which a line may break. */
+const WORD_BOUNDARY = /[\s\u0e00-\u0e7f\u3000-\u9fff]+/;
+const EMPHASIS_TAG = /<\/?b>/;
+const PLACEHOLDER = /{{(\w+)}}/g;
+
+export function toRichText(text: Text): RichText {
+  return typeof text === 'string' ? { plainText: text, content: markup`${text}` } : text;
+}
+
+export function styleText(text: Text, className: string): RichText {
+  const { plainText, content } = toRichText(text);
+  return { plainText, content: markup`<span class="${className}">${content}</span>` };
+}
+
+/** Keeps text of unknown direction, such as a name, from reordering the text around it. */
+export function isolateText(text: string): RichText {
+  return { plainText: text, content: markup`<bdi>${text}</bdi>` };
+}
+
+/** Joins the items that are not empty. */
+export function joinText(items: (Text | false | null)[], separator = PHRASE_SEPARATOR): RichText {
+  const parts = items
+    .flatMap((item) => (item ? toRichText(item) : []))
+    .filter(({ plainText }) => plainText);
+  return {
+    plainText: parts.map(({ plainText }) => plainText).join(separator),
+    content: joinMarkup(
+      parts.map(({ content }) => content),
+      separator,
+    ),
+  };
+}
+
+/**
+ * Translates a message that may hold `<b>` emphasis. The tags are parsed before `values` are
+ * inserted, so a value cannot add emphasis or a placeholder. `count` selects the plural form.
+ */
+export function translateRichText(
+  t: TFunction,
+  key: ParseKeys,
+  values: Record<string, string> = {},
+  count?: number,
+): RichText {
+  const runs = t(key, { count, skipInterpolation: true })
+    .split(EMPHASIS_TAG)
+    .map((run) => run.replace(PLACEHOLDER, (_, name: string) => values[name]));
+  return {
+    plainText: runs.join(''),
+    content: markup`${runs.map((run, index) => (index % 2 === 1 ? markup`<b>${run}</b>` : run))}`,
+  };
+}
+
+export function measureTextPt(text: Text, styleName: TextStyleName): number {
+  return estimateWidthPt(toRichText(text).plainText, TEXT_STYLES[styleName]);
+}
+
+/** Wraps `text` in `widthPt`. The font shrinks a little where that keeps a long word whole. */
+export function layoutText(text: Text, styleName: TextStyleName, widthPt: number): Block {
+  const { plainText, content } = toRichText(text);
+  const style: TextStyle = TEXT_STYLES[styleName];
+  const longestWordPt = max(plainText.split(WORD_BOUNDARY), (word) => estimateWidthPt(word, style));
+  const fontScale = widthPt / (longestWordPt || widthPt);
+  const isShrunk = fontScale < 1 && fontScale >= MIN_FONT_SCALE;
+  const font = isShrunk ? { ...style, fontSizePt: style.fontSizePt * fontScale } : style;
+  const sizeAttribute = isShrunk && markup` style="font-size:${font.fontSizePt}pt"`;
+  const element = markup`<p class="${styleName}"${sizeAttribute}>${content}</p>`;
+  const lineCount = plainText === '' ? 0 : wrapText(plainText, font, widthPt).length;
+  return { heightPt: lineCount * style.lineHeightPt, render: () => element };
+}
+
+/** Returns a section title followed by a lighter remark. */
+export function formatHeading(title: string, remark: string): RichText {
+  return joinText([title, styleText(remark, 'remark')], ' ');
+}

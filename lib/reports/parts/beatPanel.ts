@@ -1,0 +1,100 @@
+import { extent } from 'd3-array';
+
+import { STANDARD_GAIN_MM_PER_MV, STANDARD_SPEED_MM_PER_S } from '@/lib/charts/ecgGrid';
+import {
+  type BeatWindow,
+  buildMedianBeatPath,
+  getBeatSamples,
+  type MedianBeatScales,
+} from '@/lib/charts/medianBeat';
+import type { Localizer } from '@/lib/i18n/localizer';
+import type { MedianBeat } from '@/types/analysis';
+
+import { type Calibration, type EcgPaperSize, layoutEcgPaper } from './ecgPaper';
+import { markup, type Markup } from '../layout/markup';
+import type { Block } from '../layout/pagination';
+
+export type PanelBeat = MedianBeat & { medianRrMs: number | null };
+
+/** One scale for all the beats that are compared. */
+export type BeatPanelScale = Calibration & EcgPaperSize & MedianBeatScales;
+
+const SPEEDS_MM_PER_S = [100, 50, 25];
+const GAINS_MM_PER_MV = [40, 20, 10, 5, 2, 1];
+const TOP_MARGIN_MM = 1;
+/** The band under the trace that holds the QT bracket and its label. */
+const BRACKET_HEIGHT_MM = 5;
+const BRACKET_RISE_MM = 7;
+
+/** The cardiac cycle around the R peak, as shares of RR, and its length at slow rates. */
+const CYCLE_BEFORE_R = 0.35;
+const CYCLE_AFTER_R = 0.65;
+const MAX_CYCLE_MS = 950;
+const MARKER_MARGIN_MS = 50;
+
+/** Leaves out the neighbouring beats that the template holds at fast rates, but never a marker. */
+function getVisibleWindow({ markers, medianRrMs }: PanelBeat): BeatWindow {
+  const cycleMs = Math.min(medianRrMs ?? MAX_CYCLE_MS, MAX_CYCLE_MS);
+  return {
+    fromMs: Math.min(-CYCLE_BEFORE_R * cycleMs, (markers.pOn ?? 0) - MARKER_MARGIN_MS),
+    toMs: Math.max(CYCLE_AFTER_R * cycleMs, (markers.tEnd ?? 0) + MARKER_MARGIN_MS),
+  };
+}
+
+function selectLargest(descendingOptions: number[], limit: number): number {
+  return descendingOptions.find((option) => option <= limit) ?? Math.min(...descendingOptions);
+}
+
+/** Returns the largest round speed and gain at which each of `beats` fits whole in `size`. */
+export function fitBeatPanelScale(beats: PanelBeat[], size: EcgPaperSize): BeatPanelScale {
+  const samples = beats.flatMap((beat) => getBeatSamples(beat, getVisibleWindow(beat)));
+  const [fromS = 0, toS = 0] = extent(samples, ({ timeMs }) => timeMs / 1000);
+  const [minMv = 0, maxMv = 0] = extent(samples, ({ valueUv }) => valueUv / 1000);
+  const traceHeightMm = size.heightMm - TOP_MARGIN_MM - BRACKET_HEIGHT_MM;
+
+  const speedMmPerS = selectLargest(SPEEDS_MM_PER_S, size.widthMm / (toS - fromS));
+  const proportionalGain = (speedMmPerS * STANDARD_GAIN_MM_PER_MV) / STANDARD_SPEED_MM_PER_S;
+  const gainMmPerMv = selectLargest(
+    GAINS_MM_PER_MV,
+    Math.min(proportionalGain, traceHeightMm / (maxMv - minMv)),
+  );
+  const rPeakXMm = size.widthMm / 2 - (speedMmPerS * (fromS + toS)) / 2;
+  const baselineYMm = Math.round(
+    TOP_MARGIN_MM + (traceHeightMm + gainMmPerMv * (minMv + maxMv)) / 2,
+  );
+  return {
+    ...size,
+    speedMmPerS,
+    gainMmPerMv,
+    getX: (timeMs) => rPeakXMm + (speedMmPerS * timeMs) / 1000,
+    getY: (valueUv) => baselineYMm - (gainMmPerMv * valueUv) / 1000,
+  };
+}
+
+function renderQtBracket(
+  { t, formatNumber }: Localizer,
+  { markers: { qrsOn, tEnd } }: PanelBeat,
+  { getX, getY, heightMm }: BeatPanelScale,
+): Markup | null {
+  if (qrsOn === null || tEnd === null) return null;
+  const [left, right] = [getX(qrsOn), getX(tEnd)];
+  const top = Math.max(TOP_MARGIN_MM, getY(0) - BRACKET_RISE_MM);
+  const bottom = heightMm - 0.6;
+  const label = t('report.beats.qt', { value: formatNumber(tEnd - qrsOn) });
+  return markup`
+    <g class="span">
+      <path d="M${left},${top}V${bottom}M${right},${top}V${bottom}m0,-0.8H${left}"/>
+      <text x="${(left + right) / 2}" y="${bottom - 1.6}">${label}</text>
+    </g>`;
+}
+
+export function layoutBeatPanel(
+  localizer: Localizer,
+  beat: PanelBeat,
+  scale: BeatPanelScale,
+): Block {
+  return layoutEcgPaper(scale, () => [
+    renderQtBracket(localizer, beat, scale),
+    markup`<path class="ink" d="${buildMedianBeatPath(beat, scale, getVisibleWindow(beat))}"/>`,
+  ]);
+}

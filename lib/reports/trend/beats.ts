@@ -1,0 +1,118 @@
+import { groups } from 'd3-array';
+
+import { getMissingValueReason } from '@/lib/measures/labels';
+import type { MeasureStatistics } from '@/lib/trends/statistics';
+import type { RecordingSummary } from '@/types/recording';
+
+import { arrangeColumns, createSpacer, getMaxHeightPt, stackBlocks } from '../layout/blocks';
+import type { Block } from '../layout/pagination';
+import { joinText, layoutText } from '../layout/text';
+import { PT_PER_MM } from '../paper';
+import { fitBeatPanelScale, layoutBeatPanel } from '../parts/beatPanel';
+import { type Calibration, type EcgPaperSize, formatCalibration } from '../parts/ecgPaper';
+import { layoutFigure } from '../parts/figure';
+import type { DetailLookup } from '../types';
+import { CONTENT_WIDTH_PT, type TrendModel } from './model';
+
+type BeatRole = 'baseline' | 'first' | 'highest' | 'latest';
+
+export interface FeaturedBeat {
+  recording: RecordingSummary;
+  roles: BeatRole[];
+}
+
+/** For one, two and three panels. */
+const PANEL_SIZES: EcgPaperSize[] = [
+  { widthMm: 185, heightMm: 50 },
+  { widthMm: 90, heightMm: 30 },
+  { widthMm: 55, heightMm: 30 },
+];
+const WIDEST_CALIBRATION: Calibration = { speedMmPerS: 100, gainMmPerMv: 40 };
+const GAP_PT = 3;
+
+/**
+ * Returns the recordings whose median beats page 1 compares, each once. `recordings` is oldest
+ * first. Without any QTc they are the first and the latest readable ones.
+ */
+export function selectFeaturedBeats(
+  recordings: RecordingSummary[],
+  qtc: MeasureStatistics,
+): FeaturedBeat[] {
+  const candidates = qtc.latest
+    ? qtc.readings.map(({ recording }) => recording)
+    : recordings.filter(({ quality }) => quality !== 'unreadable');
+  if (candidates.length <= 1)
+    return candidates.map((recording) => ({ recording, roles: ['latest'] }));
+
+  const picks: [BeatRole, RecordingSummary][] = [
+    qtc.baseline ? ['baseline', qtc.baseline.recording] : ['first', candidates[0]],
+  ];
+  if (qtc.highest) picks.push(['highest', qtc.highest.recording]);
+  picks.push(['latest', candidates[candidates.length - 1]]);
+  return groups(picks, ([, recording]) => recording.id).map(([, group]) => ({
+    recording: group[0][1],
+    roles: group.map(([role]) => role),
+  }));
+}
+
+function layoutPanelHeader(
+  model: TrendModel,
+  { recording, roles }: FeaturedBeat,
+  widthPt: number,
+): Block {
+  const { localizer, qtc, heartRate } = model;
+  const { t, formatDate, formatNumber } = localizer;
+  const figure = layoutFigure(localizer, qtc, recording, 'end');
+  const title = joinText(roles.map((role) => t(`report.beats.${role}`)));
+  const details = joinText([
+    `${formatDate(recording.startedAt, model.dateStyle)} ${formatDate(recording.startedAt, 'time')}`,
+    t('report.beats.heartRate', { value: formatNumber(heartRate.getValue(recording)) }),
+    recording.quality === 'noisy' && t('measures.quality.noisy'),
+    recording.edited && t('measures.edited'),
+    recording.qtcMs === null && getMissingValueReason(t, recording, 'QTc'),
+  ]);
+  const titleWidthPt = widthPt - figure.widthPt - GAP_PT;
+  const titleLine = arrangeColumns(
+    [{ widthPt: titleWidthPt, block: layoutText(title, 'label', titleWidthPt) }, figure],
+    'bottom',
+  );
+  return stackBlocks([titleLine, layoutText(details, 'caption', widthPt), createSpacer(GAP_PT)]);
+}
+
+function layoutCaption({ localizer, qtc }: TrendModel, calibration: Calibration): Block {
+  const text = joinText([
+    localizer.t('report.beats.caption', { measure: qtc.label }),
+    formatCalibration(localizer, calibration),
+  ]);
+  return stackBlocks([createSpacer(GAP_PT), layoutText(text, 'caption', CONTENT_WIDTH_PT)]);
+}
+
+/** Returns `null` when no recording is readable. The height does not depend on `getDetail`. */
+export function layoutBeats(model: TrendModel, getDetail: DetailLookup): Block | null {
+  const featuredBeats = selectFeaturedBeats(model.recordings, model.qtc);
+  if (featuredBeats.length === 0) return null;
+  const size = PANEL_SIZES[featuredBeats.length - 1];
+  const widthPt = size.widthMm * PT_PER_MM;
+  const headers = featuredBeats.map((beat) => layoutPanelHeader(model, beat, widthPt));
+  const arrangePanels = (blocks: Block[]): Block =>
+    arrangeColumns(blocks.map((block) => ({ widthPt, block })));
+  return {
+    heightPt:
+      getMaxHeightPt(headers) +
+      Math.ceil(size.heightMm * PT_PER_MM) +
+      layoutCaption(model, WIDEST_CALIBRATION).heightPt,
+    render: () => {
+      const beats = featuredBeats.map(({ recording: { id, medianRrMs } }) => ({
+        ...getDetail(id),
+        medianRrMs,
+      }));
+      const scale = fitBeatPanelScale(beats, size);
+      const panels = beats.map((beat) => layoutBeatPanel(model.localizer, beat, scale));
+      return stackBlocks([
+        arrangePanels(headers),
+        arrangePanels(panels),
+        layoutCaption(model, scale),
+      ]).render();
+    },
+  };
+}

@@ -1,0 +1,173 @@
+import { rollups, sort } from 'd3-array';
+import type { ParseKeys } from 'i18next';
+
+import { getWatchLabel } from '@/lib/measures/labels';
+import { isGoodReading } from '@/lib/trends/readings';
+
+import type { Series, TrendModel } from './model';
+import { joinText, type RichText, translateRichText } from '../layout/text';
+import { formatList, formatNumberRange } from '../parts/phrases';
+
+type SummaryKey<Key = ParseKeys> = Key extends `report.summary.${infer Name}` ? Name : never;
+
+/** A message and its values. `count` also selects the plural form. */
+type Sentence = [key: SummaryKey, values?: Record<string, string | number> & { count?: number }];
+
+/** The QTc levels that drug labels and guidelines refer to, whatever range the user has set. */
+const LOWER_QTC_LEVEL_MS = 480;
+const UPPER_QTC_LEVEL_MS = 500;
+
+const INSIDE_RANGE_KEYS = ['oneInside', 'twoInside', 'threeInside'] as const;
+
+function describeLatestQtc({
+  qtc,
+  recordings,
+  filters,
+  localizer,
+  qtcFormula,
+  dateStyle,
+}: TrendModel): Sentence[] {
+  const { latest, baseline, change } = qtc;
+  const formula = localizer.t(`measures.formulas.${qtcFormula}`);
+  if (!latest) return [['noQtc', { formula }]];
+
+  const values = { formula, value: latest.value };
+  const sentences: Sentence[] = [];
+  if (baseline && change !== null) {
+    const direction = change > 0 ? 'latestAbove' : 'latestBelow';
+    const comparison = { ...values, baseline: baseline.value, change: Math.abs(change) };
+    sentences.push([change === 0 ? 'latestEqual' : direction, comparison]);
+  } else {
+    sentences.push(['latest', values]);
+  }
+  if (!isGoodReading(latest)) sentences.push(['latestNoisy']);
+  if (latest.recording !== recordings.at(-1)) {
+    const date = localizer.formatDate(latest.recording.startedAt, dateStyle);
+    sentences.push(['latestOutdated', { date }]);
+  }
+  if (!baseline) sentences.push([filters.outOfRangeOnly ? 'baselineFiltered' : 'baselineTooFew']);
+  return sentences;
+}
+
+function describeQtcRange({ qtc, localizer }: TrendModel): Sentence[] {
+  const { threshold, readings, aboveCount: above, belowCount: below } = qtc;
+  if (readings.length === 0) return [];
+  if (!threshold) return [['noRange']];
+
+  const range = formatNumberRange(localizer, threshold.minMs, threshold.maxMs);
+  if (readings.length === 1) return [[`single.${readings[0].rangeSide ?? 'inside'}`, { range }]];
+  const values = { range, above, below, count: readings.length };
+  const sides = (['above', 'below'] as const).filter((side) => values[side] > 0);
+  return sides.length > 0 ? sides.map((side) => [side, values]) : [['inside', { range }]];
+}
+
+function describeHighestQtc({
+  qtc: { highest, readings },
+  localizer,
+  dateStyle,
+}: TrendModel): Sentence[] {
+  if (!highest || readings.length === 1) return [];
+  const countFrom = (levelMs: number): number =>
+    readings.filter(({ value }) => value >= levelMs).length;
+  const date = localizer.formatDate(highest.recording.startedAt, dateStyle);
+  const levels = {
+    lowerLevel: LOWER_QTC_LEVEL_MS,
+    upperLevel: UPPER_QTC_LEVEL_MS,
+    count: countFrom(LOWER_QTC_LEVEL_MS),
+    upperCount: countFrom(UPPER_QTC_LEVEL_MS),
+  };
+  const reachedKey = levels.upperCount > 0 ? 'bothLevelsReached' : 'lowerLevelReached';
+  return [
+    [isGoodReading(highest) ? 'highest' : 'highestNoisy', { value: highest.value, date }],
+    [levels.count > 0 ? reachedKey : 'noLevelReached', levels],
+  ];
+}
+
+function describeHeartRate({ heartRate: { lowest, highest }, localizer }: TrendModel): Sentence[] {
+  if (!lowest || !highest) return [];
+  return [['heartRate', { range: formatNumberRange(localizer, lowest.value, highest.value) }]];
+}
+
+function describeOtherRanges({ series }: TrendModel): Sentence[] {
+  const checked = series.filter(
+    ({ threshold, isPrimary, latest }) => threshold && !isPrimary && latest,
+  );
+  const countOutside = ({ aboveCount, belowCount }: Series): number => aboveCount + belowCount;
+  const sentences = checked
+    .filter(countOutside)
+    .map((measure): Sentence => [
+      measure.readings.length === 1 ? 'single.outside' : 'outside',
+      {
+        measure: measure.shortLabel,
+        outside: countOutside(measure),
+        count: measure.readings.length,
+      },
+    ]);
+  const inside = checked.filter((measure) => countOutside(measure) === 0);
+  if (inside.length === 0) return sentences;
+  const [first, second = '', third = ''] = inside.map(({ shortLabel }) => shortLabel);
+  return [...sentences, [INSIDE_RANGE_KEYS[inside.length - 1], { first, second, third }]];
+}
+
+function describeDataQuality({ recordings, qtc }: TrendModel): Sentence[] {
+  const missing = recordings.length - qtc.readings.length;
+  const editedCount = recordings.filter(({ edited }) => edited).length;
+  const sentences: Sentence[] = [];
+  if (qtc.latest && missing > 0)
+    sentences.push(['qtcMissing', { missing, count: recordings.length }]);
+  if (editedCount > 0) sentences.push(['edited', { count: editedCount }]);
+  return sentences;
+}
+
+function describeWatchLabels({ recordings, localizer }: TrendModel): Sentence[] {
+  const { t, formatNumber } = localizer;
+  const classifications = recordings.flatMap(
+    ({ deviceClassification }) => deviceClassification || [],
+  );
+  if (classifications.length === 0) return [];
+  // Counted by label, because both watches have a classification that reads "Inconclusive".
+  const labels = new Map(
+    [...new Set(classifications)].map((name) => [name, getWatchLabel(t, name)]),
+  );
+  const counts = rollups(
+    classifications,
+    (group) => group.length,
+    (name) => labels.get(name),
+  );
+  const items = sort(counts, ([, count]) => -count).map(([label, count]) =>
+    t('report.tally', { label, number: formatNumber(count) }),
+  );
+  return [['watchLabels', { labels: formatList(localizer, items) }]];
+}
+
+function translateSentence({ localizer }: TrendModel, [key, values = {}]: Sentence): RichText {
+  const texts = Object.entries(values).map(([name, value]) => [
+    name,
+    typeof value === 'number' ? localizer.formatNumber(value) : value,
+  ]);
+  return translateRichText(
+    localizer.t,
+    `report.summary.${key}`,
+    Object.fromEntries(texts),
+    values.count,
+  );
+}
+
+/** Returns the bullet points of the analysis summary. They state facts and interpret none. */
+export function writeSummary(model: TrendModel): RichText[] {
+  return [
+    describeLatestQtc(model),
+    describeQtcRange(model),
+    describeHighestQtc(model),
+    [...describeHeartRate(model), ...describeOtherRanges(model)],
+    describeDataQuality(model),
+    describeWatchLabels(model),
+  ]
+    .filter((sentences) => sentences.length > 0)
+    .map((sentences) =>
+      joinText(
+        sentences.map((sentence) => translateSentence(model, sentence)),
+        ' ',
+      ),
+    );
+}
