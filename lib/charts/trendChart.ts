@@ -1,6 +1,7 @@
 import { pairs } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import type { NumberedNote } from '@/lib/trends/notes';
 import { isGoodReading, type Reading } from '@/lib/trends/readings';
@@ -13,7 +14,7 @@ import { getTimeTicks, type TimeTick } from './timeAxis';
 import {
   buildPointPaths,
   EDITED_RING_RADIUS_RATIO,
-  getDailyMedians,
+  getMedians,
   getNotableReadings,
   getTrendValue,
   type PointPaths,
@@ -46,7 +47,7 @@ export interface TrendChartLayout {
   valueTicks: ValueTick[];
   /** The visible part of the threshold's range. */
   band: Rectangle | null;
-  /** Joins the good readings, or the daily medians when `isDense`. */
+  /** Joins the good readings, or their daily or weekly medians when `isDense`. */
   linePath: string;
   /** The line's segments across long times without a reading, to be drawn dashed. */
   gapPath: string;
@@ -61,6 +62,7 @@ export interface TrendChartLayout {
 
 const MAX_SPARSE_READING_COUNT = 120;
 const MIN_DENSE_DURATION_MS = 5 * millisecondsInDay;
+const MAX_DAILY_LINE_DURATION_MS = 100 * millisecondsInDay;
 const MIN_GAP_MS = 14 * millisecondsInDay;
 const MIN_GAP_RATIO = 0.1;
 const MIN_RADIUS_RATIO = 0.6;
@@ -69,6 +71,20 @@ export function isDensePeriod(readings: Reading[]): boolean {
   if (readings.length <= MAX_SPARSE_READING_COUNT) return false;
   const [first, last] = [readings[0], readings[readings.length - 1]];
   return last.recording.startedAt - first.recording.startedAt >= MIN_DENSE_DURATION_MS;
+}
+
+/** Over a long dense period, a line through every daily median would fill the chart with ink. */
+export function hasWeeklyLine({ from, to }: TimeRange): boolean {
+  return to - from > MAX_DAILY_LINE_DURATION_MS;
+}
+
+function getDenseLineValues(
+  readings: Reading[],
+  dailyMedians: TrendValue[],
+  timeRange: TimeRange,
+): TrendValue[] {
+  if (!hasWeeklyLine(timeRange)) return dailyMedians;
+  return getMedians(readings, (time) => Math.floor((timeRange.to - time) / millisecondsInWeek));
 }
 
 function buildLinePaths(
@@ -124,12 +140,14 @@ export function layoutTrendChart({
     return { x: getX(timestamp), y: getY(value), timestamp, value, kind, reading };
   }
 
+  const dailyMedians = isDense ? getMedians(readings, (time) => startOfDay(time).getTime()) : [];
   const plottedReadings = isDense ? getNotableReadings(readings) : readings;
-  const readingPoints = plottedReadings.map(getTrendValue).map(locatePoint);
-  const linePoints = isDense
-    ? getDailyMedians(readings).map(locatePoint)
-    : readingPoints.filter(({ reading }) => reading && isGoodReading(reading));
-  const points = isDense ? [...linePoints, ...readingPoints] : readingPoints;
+  const points = [...dailyMedians, ...plottedReadings.map(getTrendValue)].map(locatePoint);
+  const linePoints = (
+    isDense
+      ? getDenseLineValues(readings, dailyMedians, timeRange)
+      : readings.filter(isGoodReading).map(getTrendValue)
+  ).map(locatePoint);
   const uncrowdedRadius = plot.width / Math.max(1, points.length) / 3;
   const pointRadius = Math.min(maxRadius, Math.max(maxRadius * MIN_RADIUS_RATIO, uncrowdedRadius));
   const noteOptions = { notes, plot, getX, size: noteMarkerSize };

@@ -1,5 +1,4 @@
-import { groups, mean, median } from 'd3-array';
-import { startOfDay } from 'date-fns/startOfDay';
+import { ascending, groups, mean, quantileSorted } from 'd3-array';
 
 import { isGoodReading, type Reading } from '@/lib/trends/readings';
 import { findExtremes } from '@/lib/trends/statistics';
@@ -13,7 +12,7 @@ export interface TrendValue {
   timestamp: number;
   value: number;
   kind: PointKind;
-  /** `null` for a daily median. */
+  /** `null` for a median. */
   reading: Reading | null;
 }
 
@@ -35,14 +34,17 @@ export function getTrendValue(reading: Reading): TrendValue {
   return { timestamp: recording.startedAt, value, kind: getPointKind(reading), reading };
 }
 
-/** Returns the median of each local day's good readings, at their mean time. */
-export function getDailyMedians(readings: Reading[]): TrendValue[] {
-  const days = groups(readings.filter(isGoodReading), ({ recording }) =>
-    startOfDay(recording.startedAt).getTime(),
+/** Returns the median of each group of the good readings, at the group's mean time. */
+export function getMedians(
+  readings: Reading[],
+  getGroupKey: (timestamp: number) => number,
+): TrendValue[] {
+  const readingGroups = groups(readings.filter(isGoodReading), ({ recording }) =>
+    getGroupKey(recording.startedAt),
   );
-  return days.map(([, dayReadings]) => ({
-    timestamp: mean(dayReadings, ({ recording }) => recording.startedAt) as number,
-    value: median(dayReadings, ({ value }) => value) as number,
+  return readingGroups.map(([, group]) => ({
+    timestamp: mean(group, ({ recording }) => recording.startedAt) as number,
+    value: quantileSorted(group.map(({ value }) => value).sort(ascending), 0.5) as number,
     kind: 'reading',
     reading: null,
   }));

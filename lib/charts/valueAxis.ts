@@ -1,4 +1,4 @@
-import { extent, least, tickStep } from 'd3-array';
+import { extent, least, range } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
 import type { Threshold } from '@/types/measures';
@@ -22,6 +22,10 @@ interface ValueAxisOptions {
 
 /** A narrower axis would magnify measurement scatter of a few ms or bpm into a trend. */
 const MIN_VALUE_SPAN = 30;
+const VALUE_MARGIN_RATIO = 0.05;
+const TICK_STEPS = [10, 20, 25, 40, 50, 100, 200, 500, 1000];
+const MIN_INTERVAL_COUNT = 1.5;
+const MAX_INTERVAL_COUNT = 5;
 /** A round tick closer to a limit than this share of `minTickSpacing` gives way to the limit. */
 const LIMIT_CLEARANCE_RATIO = 0.6;
 
@@ -35,30 +39,40 @@ function getDomain(values: number[], limits: number[]): [number, number] {
       limit === nearestLimit ||
       (limit >= lowest - MIN_VALUE_SPAN && limit <= highest + MIN_VALUE_SPAN),
   );
-  const start = Math.min(lowest, ...visibleLimits);
-  const end = Math.max(highest, ...visibleLimits);
+  const margin = (highest - lowest) * VALUE_MARGIN_RATIO;
+  const start = Math.min(lowest - margin, ...visibleLimits);
+  const end = Math.max(highest + margin, ...visibleLimits);
   const padding = Math.max(0, MIN_VALUE_SPAN - (end - start)) / 2;
   return [Math.max(0, start - padding), end + padding];
 }
 
-/** Returns the finest round values that enclose the domain in `maxIntervalCount` intervals. */
-function getRoundValues([start, end]: [number, number], maxIntervalCount: number): number[] {
-  for (let targetCount = maxIntervalCount; ; targetCount *= 0.8) {
-    const step = Math.max(5, tickStep(start, end, targetCount));
-    const firstIndex = Math.floor(start / step);
-    const intervalCount = Math.ceil(end / step) - firstIndex;
-    if (intervalCount <= maxIntervalCount) {
-      return Array.from({ length: intervalCount + 1 }, (_, index) => (firstIndex + index) * step);
-    }
-  }
+/** Returns the finest round step that divides `span` into at most `maxIntervalCount` intervals. */
+function selectStep(span: number, maxIntervalCount: number): number {
+  const minStep = span / maxIntervalCount;
+  return TICK_STEPS.find((step) => step >= minStep) ?? Math.ceil(minStep);
+}
+
+/** Extends the domain to the round values near its ends, and further when it would lack two. */
+function extendDomain([start, end]: [number, number], step: number): [number, number] {
+  const [lower, upper] = [Math.floor(start / step) * step, Math.ceil(end / step) * step];
+  const hasTwoTicks = Math.floor(end / step) > Math.ceil(start / step);
+  const reach = hasTwoTicks ? step / 2 : step;
+  return [start - lower <= reach ? lower : start, upper - end <= reach ? upper : end];
 }
 
 export function layoutValueAxis(options: ValueAxisOptions): { getY: Scale; ticks: ValueTick[] } {
   const { values, threshold, top, bottom, minTickSpacing } = options;
   const limits = threshold ? [threshold.minMs, threshold.maxMs] : [];
-  const maxIntervalCount = Math.max(2, Math.floor((bottom - top) / minTickSpacing));
-  const roundValues = getRoundValues(getDomain(values, limits), maxIntervalCount);
-  const [start, end] = [roundValues[0], roundValues[roundValues.length - 1]];
+  const domain = getDomain(values, limits);
+  const fittingIntervalCount = Math.max(MIN_INTERVAL_COUNT, (bottom - top) / minTickSpacing);
+  const step = selectStep(
+    domain[1] - domain[0],
+    Math.min(MAX_INTERVAL_COUNT, fittingIntervalCount),
+  );
+  const [start, end] = extendDomain(domain, step);
+  const roundValues = range(Math.ceil(start / step), Math.floor(end / step) + 1).map(
+    (index) => index * step,
+  );
   const getY = scaleLinear([start, end], [bottom, top]);
   const limitTicks = limits
     .filter((limit) => limit >= start && limit <= end)

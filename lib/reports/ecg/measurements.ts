@@ -1,17 +1,16 @@
 import { MISSING_VALUE } from '@/lib/i18n/formatters';
-import { getWatchLabel } from '@/lib/measures/labels';
 import type { RecordingDetail } from '@/types/recording';
 
 import { allocateWidthsPt, arrangeColumns, createSpacer, stackBlocks } from '../layout/blocks';
 import type { Block } from '../layout/pagination';
-import { isolateText, joinText, layoutText, measureTextPt } from '../layout/text';
+import { joinText, layoutText, measureTextPt } from '../layout/text';
 import { PT_PER_MM } from '../paper';
 import { fitBeatPanelScale, layoutBeatPanel } from '../parts/beatPanel';
 import { formatCalibration } from '../parts/ecgPaper';
 import { type Fact, layoutFacts } from '../parts/facts';
 import { layoutFigure } from '../parts/figure';
 import { listParameters, type ParameterValues } from '../parts/parameters';
-import { formatNumberRange } from '../parts/phrases';
+import { formatNumberRange, formatWatchLabel } from '../parts/phrases';
 import type { RenderSettings } from '../types';
 
 const BEAT_PANEL_SIZE = { widthMm: 55, heightMm: 30 };
@@ -48,7 +47,7 @@ function listFacts(
     {
       label: t('ecgReport.facts.watchLabel'),
       value: deviceClassification
-        ? isolateText(getWatchLabel(t, deviceClassification))
+        ? formatWatchLabel(localizer, deviceClassification)
         : MISSING_VALUE,
     },
     { label: t('ecgReport.facts.length'), value: sampleRateHz === null ? MISSING_VALUE : length },
@@ -89,7 +88,9 @@ function layoutValues(settings: RenderSettings, detail: RecordingDetail, widthPt
     arrangeLine((index, columnWidthPt) =>
       layoutText(parameters[index].label, 'caption', columnWidthPt),
     ),
+    createSpacer(1.5),
     arrangeLine((index) => figures[index].block),
+    createSpacer(1.5),
     arrangeLine((index, columnWidthPt) => layoutText(ranges[index], 'caption', columnWidthPt)),
   ]);
 }

@@ -64,7 +64,7 @@ function renderTimeLabels({ t, formatNumber }: Localizer, strip: Strip): Markup[
   const lastS = Math.min(strip.toS, strip.fromS + STRIP_DURATION_S);
   return range(strip.fromS, lastS).map(
     (timeS) => markup`
-      <text x="${getXMm(strip, timeS)}" y="${strip.topMm + strip.heightMm - 1.5}">
+      <text class="second" x="${getXMm(strip, timeS) + 0.6}" y="${strip.topMm + strip.heightMm - 1.5}">
         ${t('ecgReport.seconds', { value: formatNumber(timeS) })}
       </text>`,
   );

@@ -11,7 +11,12 @@ export const PAGE_MARGIN_BOTTOM_PT = 21;
 export const PAGE_HEIGHT_ALLOWANCE_PT = 2;
 
 /** Tints that exist only on paper. */
-const PRINT_COLORS = { gridMinor: '#fae3e3', gridMajor: '#eeb1b1', flaggedRow: '#fef5f5' };
+const PRINT_COLORS = {
+  gridMinor: '#fbe8e8',
+  gridMajor: '#eeb1b1',
+  flaggedRow: '#fef5f5',
+  dailyMedian: '#c9b3f8',
+};
 
 const TEXT_CSS = `
 p { margin: 0 }
@@ -27,9 +32,12 @@ sup { font-size: 75%; line-height: 0; font-weight: 400; color: ${COLORS.mutedFor
 .heading .remark { font-size: 8pt; margin-inline-start: 2pt }
 .end { display: block; text-align: end }
 .figure, .date { white-space: nowrap }
+.figure .remark { unicode-bidi: isolate }
+.date { display: flex; justify-content: space-between; margin-inline-end: ${CELL_PADDING_PT}pt }
 .center { text-align: center }
 .note { white-space: pre-wrap }
-.badge { padding: 0 3pt; border-radius: 5pt; font-size: 6.5pt; font-weight: 700; line-height: 0;
+.badge { display: inline-block; width: 9pt; margin-top: 0.75pt; border-radius: 50%; text-align: center;
+  vertical-align: top; font-size: 6.5pt; font-weight: 700; line-height: 9pt;
   color: ${COLORS.card}; background: ${COLORS.foreground} }`;
 
 const BLOCK_CSS = `
@@ -71,6 +79,8 @@ svg text { text-anchor: middle; unicode-bidi: plaintext; fill: ${COLORS.mutedFor
 .chart .gap { stroke-width: 0.5; stroke-dasharray: 1 2 }
 .chart .guide { stroke: ${COLORS.mutedForeground}; stroke-width: 0.5; stroke-dasharray: 1 1.5 }
 .chart .reading { fill: ${COLORS.accent} }
+.weekly .reading { fill: ${PRINT_COLORS.dailyMedian} }
+.weekly .line { stroke-width: 1 }
 .chart .outOfRange { fill: ${COLORS.destructive}; stroke: ${COLORS.card}; stroke-width: 0.25 }
 .chart .noisy { fill: ${COLORS.card}; stroke: ${COLORS.accent}; stroke-width: 0.65 }
 .chart .noisyOutOfRange { fill: ${COLORS.card}; stroke: ${COLORS.destructive}; stroke-width: 0.65 }
@@ -88,6 +98,7 @@ const ECG_PAPER_CSS = `
 .ecg-paper .grid-minor { stroke: ${PRINT_COLORS.gridMinor}; stroke-width: 0.08 }
 .ecg-paper .grid-major { stroke: ${PRINT_COLORS.gridMajor}; stroke-width: 0.16 }
 .ecg-paper .ink { stroke: ${COLORS.foreground}; stroke-width: 0.3; stroke-linecap: round }
+.ecg-paper .second { text-anchor: start; unicode-bidi: embed }
 .ecg-paper .excluded { stroke: ${COLORS.mutedForeground}; stroke-width: 0.22 }
 .ecg-paper .span path { stroke: ${COLORS.accent}; stroke-width: 0.22 }
 .ecg-paper .span text { fill: ${COLORS.accent}; font-weight: 600 }`;

@@ -39,7 +39,7 @@ const MIN_FONT_SCALE = 0.75;
 /** Spaces, and Thai and CJK characters, between which a line may break. */
 const WORD_BOUNDARY = /[\s\u0e00-\u0e7f\u3000-\u9fff]+/;
 const EMPHASIS_TAG = /<\/?b>/;
-const PLACEHOLDER = /{{(\w+)}}/g;
+const PLACEHOLDER = /{{(\w+)}}/;
 
 export function toRichText(text: Text): RichText {
   return typeof text === 'string' ? { plainText: text, content: markup`${text}` } : text;
@@ -48,6 +48,11 @@ export function toRichText(text: Text): RichText {
 export function styleText(text: Text, className: string): RichText {
   const { plainText, content } = toRichText(text);
   return { plainText, content: markup`<span class="${className}">${content}</span>` };
+}
+
+export function emphasizeText(text: Text): RichText {
+  const { plainText, content } = toRichText(text);
+  return { plainText, content: markup`<b>${content}</b>` };
 }
 
 /** Keeps text of unknown direction, such as a name, from reordering the text around it. */
@@ -71,21 +76,23 @@ export function joinText(items: (Text | false | null)[], separator = PHRASE_SEPA
 
 /**
  * Translates a message that may hold `<b>` emphasis. The tags are parsed before `values` are
- * inserted, so a value cannot add emphasis or a placeholder. `count` selects the plural form.
+ * inserted, so a string cannot add emphasis or a placeholder. `count` selects the plural form.
  */
 export function translateRichText(
   t: TFunction,
   key: ParseKeys,
-  values: Record<string, string> = {},
+  values: Record<string, Text> = {},
   count?: number,
 ): RichText {
-  const runs = t(key, { count, skipInterpolation: true })
-    .split(EMPHASIS_TAG)
-    .map((run) => run.replace(PLACEHOLDER, (_, name: string) => values[name]));
-  return {
-    plainText: runs.join(''),
-    content: markup`${runs.map((run, index) => (index % 2 === 1 ? markup`<b>${run}</b>` : run))}`,
-  };
+  const message = t(key, { count, skipInterpolation: true });
+  // Both splits alternate: the odd items are the emphasized runs, and the placeholder names.
+  const runs = message.split(EMPHASIS_TAG).map((run, runIndex) => {
+    const parts = run
+      .split(PLACEHOLDER)
+      .map((part, index) => (index % 2 === 1 ? values[part] : part));
+    return runIndex % 2 === 1 ? emphasizeText(joinText(parts, '')) : joinText(parts, '');
+  });
+  return joinText(runs, '');
 }
 
 export function measureTextPt(text: Text, styleName: TextStyleName): number {

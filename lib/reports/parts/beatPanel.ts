@@ -1,6 +1,5 @@
 import { extent } from 'd3-array';
 
-import { STANDARD_GAIN_MM_PER_MV, STANDARD_SPEED_MM_PER_S } from '@/lib/charts/ecgGrid';
 import {
   type BeatWindow,
   buildMedianBeatPath,
@@ -19,8 +18,17 @@ export type PanelBeat = MedianBeat & { medianRrMs: number | null };
 /** One scale for all the beats that are compared. */
 export type BeatPanelScale = Calibration & EcgPaperSize & MedianBeatScales;
 
-const SPEEDS_MM_PER_S = [100, 50, 25];
-const GAINS_MM_PER_MV = [40, 20, 10, 5, 2, 1];
+/** In order of preference. The first two have the proportions of a standard ECG. */
+const CALIBRATIONS: Calibration[] = [
+  { speedMmPerS: 100, gainMmPerMv: 40 },
+  { speedMmPerS: 50, gainMmPerMv: 20 },
+  { speedMmPerS: 50, gainMmPerMv: 10 },
+  { speedMmPerS: 25, gainMmPerMv: 10 },
+  { speedMmPerS: 50, gainMmPerMv: 5 },
+  { speedMmPerS: 25, gainMmPerMv: 5 },
+  { speedMmPerS: 25, gainMmPerMv: 2 },
+];
+const SMALLEST_CALIBRATION: Calibration = { speedMmPerS: 25, gainMmPerMv: 1 };
 const TOP_MARGIN_MM = 1;
 /** The band under the trace that holds the QT bracket and its label. */
 const BRACKET_HEIGHT_MM = 5;
@@ -41,10 +49,6 @@ function getVisibleWindow({ markers, medianRrMs }: PanelBeat): BeatWindow {
   };
 }
 
-function selectLargest(descendingOptions: number[], limit: number): number {
-  return descendingOptions.find((option) => option <= limit) ?? Math.min(...descendingOptions);
-}
-
 /** Returns the largest round speed and gain at which each of `beats` fits whole in `size`. */
 export function fitBeatPanelScale(beats: PanelBeat[], size: EcgPaperSize): BeatPanelScale {
   const samples = beats.flatMap((beat) => getBeatSamples(beat, getVisibleWindow(beat)));
@@ -52,12 +56,10 @@ export function fitBeatPanelScale(beats: PanelBeat[], size: EcgPaperSize): BeatP
   const [minMv = 0, maxMv = 0] = extent(samples, ({ valueUv }) => valueUv / 1000);
   const traceHeightMm = size.heightMm - TOP_MARGIN_MM - BRACKET_HEIGHT_MM;
 
-  const speedMmPerS = selectLargest(SPEEDS_MM_PER_S, size.widthMm / (toS - fromS));
-  const proportionalGain = (speedMmPerS * STANDARD_GAIN_MM_PER_MV) / STANDARD_SPEED_MM_PER_S;
-  const gainMmPerMv = selectLargest(
-    GAINS_MM_PER_MV,
-    Math.min(proportionalGain, traceHeightMm / (maxMv - minMv)),
-  );
+  const isFitting = (calibration: Calibration): boolean =>
+    calibration.speedMmPerS * (toS - fromS) <= size.widthMm &&
+    calibration.gainMmPerMv * (maxMv - minMv) <= traceHeightMm;
+  const { speedMmPerS, gainMmPerMv } = CALIBRATIONS.find(isFitting) ?? SMALLEST_CALIBRATION;
   const rPeakXMm = size.widthMm / 2 - (speedMmPerS * (fromS + toS)) / 2;
   const baselineYMm = Math.round(
     TOP_MARGIN_MM + (traceHeightMm + gainMmPerMv * (minMv + maxMv)) / 2,

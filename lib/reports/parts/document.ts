@@ -2,7 +2,7 @@ import type { PageSize, ReportFonts } from '@/types/files';
 
 import { allocateWidthsPt, arrangeColumns, createSpacer, stackBlocks } from '../layout/blocks';
 import { markup, type Markup, renderStyleElement } from '../layout/markup';
-import type { Block } from '../layout/pagination';
+import { type Block, SECTION_GAP_PT } from '../layout/pagination';
 import {
   buildStyleSheet,
   PAGE_HEIGHT_ALLOWANCE_PT,
@@ -61,8 +61,12 @@ function layoutFooter(
     widthPt: widthsPt[index],
     block: stackBlocks(lines.map((line) => layoutText(line, 'caption', widthsPt[index]))),
   }));
-  const gap = createSpacer(FOOTER_GAP_PT);
-  return stackBlocks([gap, HORIZONTAL_RULE, gap, arrangeColumns(columns)]);
+  return stackBlocks([
+    createSpacer(SECTION_GAP_PT),
+    HORIZONTAL_RULE,
+    createSpacer(FOOTER_GAP_PT),
+    arrangeColumns(columns),
+  ]);
 }
 
 /** Returns the height that a page's header and blocks share. */

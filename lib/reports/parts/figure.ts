@@ -7,24 +7,32 @@ import type { Column } from '../layout/blocks';
 import { markup } from '../layout/markup';
 import { measureTextPt, TEXT_STYLES } from '../layout/text';
 
+interface FigureOptions {
+  /** Small text before the value. */
+  prefix?: string;
+  alignment?: 'start' | 'end';
+}
+
 /** Returns a parameter's value in large type with its unit, on one line, and its width. */
 export function layoutFigure(
   localizer: Localizer,
   parameter: Parameter,
   values: ParameterValues & Pick<Analysis, 'outOfRange'>,
-  alignment: 'start' | 'end' = 'start',
+  { prefix, alignment = 'start' }: FigureOptions = {},
 ): Column {
   const value = parameter.getValue(values);
   const rangeSide = parameter.getRangeSide(values.outOfRange);
-  const number = `${formatFlaggedValue(localizer, value, rangeSide)} `;
-  const unit = value === null ? '' : parameter.unit;
+  const number = formatFlaggedValue(localizer, value, rangeSide);
+  const before = prefix ? `${prefix} ` : '';
+  const after = value === null ? '' : ` ${parameter.unit}`;
   return {
-    widthPt: measureTextPt(number, 'figure') + measureTextPt(unit, 'cell'),
+    widthPt: measureTextPt(number, 'figure') + measureTextPt(before + after, 'cell'),
     block: {
       heightPt: TEXT_STYLES.figure.lineHeightPt,
       render: () => markup`
         <p class="figure ${alignment} ${rangeSide && 'flagged'}">
-          ${number}<span class="remark">${unit}</span>
+          <span class="remark">${before}</span><bdi>${number}</bdi>
+          <span class="remark">${after}</span>
         </p>`,
     },
   };

@@ -1,12 +1,15 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Localizer } from '@/lib/i18n/localizer';
+import { getWatchLabel } from '@/lib/measures/labels';
 import { RANGE_ARROWS } from '@/lib/measures/thresholds';
 import type { RangeSide } from '@/types/measures';
 
-import { isolateText, joinText, type RichText } from '../layout/text';
+import { emphasizeText, isolateText, joinText, type RichText } from '../layout/text';
 import type { AgeBand } from '../privacy';
 import type { RenderSettings } from '../types';
+
+const EMPHASIZED_CLASSIFICATIONS = ['atrialFibrillation', 'afibPositive'];
 
 /** In right-to-left text, the bidi algorithm would swap the ends of a range and move a sign. */
 export function keepLeftToRight({ isRtl }: Localizer, text: string): string {
@@ -30,6 +33,12 @@ export function formatFlaggedValue(
   rangeSide: RangeSide | null,
 ): string {
   return rangeSide ? `${RANGE_ARROWS[rangeSide]} ${formatNumber(value)}` : formatNumber(value);
+}
+
+/** Returns the watch's own label. One that reports atrial fibrillation must not be overlooked. */
+export function formatWatchLabel({ t }: Localizer, deviceClassification: string): RichText {
+  const label = isolateText(getWatchLabel(t, deviceClassification));
+  return EMPHASIZED_CLASSIFICATIONS.includes(deviceClassification) ? emphasizeText(label) : label;
 }
 
 function formatAgeBand(localizer: Localizer, { fromYears, toYears }: AgeBand): string {

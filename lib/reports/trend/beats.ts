@@ -14,11 +14,9 @@ import { layoutFigure } from '../parts/figure';
 import type { DetailLookup } from '../types';
 import { CONTENT_WIDTH_PT, type TrendModel } from './model';
 
-type BeatRole = 'baseline' | 'first' | 'highest' | 'latest';
-
-export interface FeaturedBeat {
+interface FeaturedBeat {
   recording: RecordingSummary;
-  roles: BeatRole[];
+  role: 'baseline' | 'first' | 'highest' | 'latest';
 }
 
 /** For one, two and three panels. */
@@ -31,39 +29,38 @@ const WIDEST_CALIBRATION: Calibration = { speedMmPerS: 100, gainMmPerMv: 40 };
 const GAP_PT = 3;
 
 /**
- * Returns the recordings whose median beats page 1 compares, each once. `recordings` is oldest
- * first. Without any QTc they are the first and the latest readable ones.
+ * Returns the recordings whose median beats page 1 compares. `recordings` is oldest first.
+ * Without any QTc they are the first and the latest readable ones.
  */
 export function selectFeaturedBeats(
   recordings: RecordingSummary[],
-  qtc: MeasureStatistics,
+  { readings, baseline, highest }: MeasureStatistics,
 ): FeaturedBeat[] {
-  const candidates = qtc.latest
-    ? qtc.readings.map(({ recording }) => recording)
-    : recordings.filter(({ quality }) => quality !== 'unreadable');
-  if (candidates.length <= 1)
-    return candidates.map((recording) => ({ recording, roles: ['latest'] }));
-
-  const picks: [BeatRole, RecordingSummary][] = [
-    qtc.baseline ? ['baseline', qtc.baseline.recording] : ['first', candidates[0]],
-  ];
-  if (qtc.highest) picks.push(['highest', qtc.highest.recording]);
-  picks.push(['latest', candidates[candidates.length - 1]]);
-  return groups(picks, ([, recording]) => recording.id).map(([, group]) => ({
-    recording: group[0][1],
-    roles: group.map(([role]) => role),
-  }));
+  const candidates =
+    readings.length > 0
+      ? readings.map(({ recording }) => recording)
+      : recordings.filter(({ quality }) => quality !== 'unreadable');
+  const beats: FeaturedBeat[] = [];
+  if (baseline) beats.push({ role: 'baseline', recording: baseline.recording });
+  else if (candidates.length > 1) beats.push({ role: 'first', recording: candidates[0] });
+  if (highest && candidates.length > 2)
+    beats.push({ role: 'highest', recording: highest.recording });
+  const latest = candidates.at(-1);
+  return latest ? [...beats, { role: 'latest', recording: latest }] : [];
 }
 
 function layoutPanelHeader(
   model: TrendModel,
-  { recording, roles }: FeaturedBeat,
+  { recording, role }: FeaturedBeat,
   widthPt: number,
 ): Block {
   const { localizer, qtc, heartRate } = model;
   const { t, formatDate, formatNumber } = localizer;
-  const figure = layoutFigure(localizer, qtc, recording, 'end');
-  const title = joinText(roles.map((role) => t(`report.beats.${role}`)));
+  const figure = layoutFigure(localizer, qtc, recording, {
+    prefix: qtc.shortLabel,
+    alignment: 'end',
+  });
+  const title = t(`report.beats.${role}`);
   const details = joinText([
     `${formatDate(recording.startedAt, model.dateStyle)} ${formatDate(recording.startedAt, 'time')}`,
     t('report.beats.heartRate', { value: formatNumber(heartRate.getValue(recording)) }),

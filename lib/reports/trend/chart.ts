@@ -27,6 +27,10 @@ const TIME_TICK_SPACING_RATIO = 1.35;
 /** From the middle of a label's digits to their baseline. */
 const LABEL_BASELINE_OFFSET_PT = 2.4;
 
+export function getChartClass({ hasWeeklyLine }: TrendModel): string {
+  return hasWeeklyLine ? 'chart weekly' : 'chart';
+}
+
 function renderValueAxis(
   { localizer }: TrendModel,
   layout: TrendChartLayout,
@@ -72,7 +76,8 @@ function renderNoteMarkers({ localizer }: TrendModel, { noteMarkers }: TrendChar
 
 function renderPaths(layout: TrendChartLayout): Markup[] {
   const { noteGuidePath: guide, gapPath: gap, linePath: line, pointPaths } = layout;
-  return Object.entries({ guide, gap, line, ...pointPaths })
+  const { reading, ...markedPointPaths } = pointPaths;
+  return Object.entries({ guide, reading, gap, line, ...markedPointPaths })
     .filter(([, path]) => path !== '')
     .map(([className, path]) => markup`<path class="${className}" d="${path}"/>`);
 }
@@ -114,12 +119,13 @@ function renderPlot(model: TrendModel, series: Series, options: ChartOptions): M
 
 export function layoutChart(model: TrendModel, series: Series, options: ChartOptions): Block {
   const { widthPt, heightPt } = options;
+  const viewBox = `0 0 ${widthPt} ${heightPt}`;
   const renderEmptyChart = (): Markup => markup`
     <div class="empty-chart caption" style="height:${heightPt}pt">
       ${model.localizer.t('measures.notMeasured')}
     </div>`;
   const renderChart = (): Markup => markup`
-    <svg class="chart" width="${widthPt}pt" height="${heightPt}pt" viewBox="0 0 ${widthPt} ${heightPt}">
+    <svg class="${getChartClass(model)}" width="${widthPt}pt" height="${heightPt}pt" viewBox="${viewBox}">
       ${renderPlot(model, series, options)}
     </svg>`;
   return { heightPt, render: series.latest ? renderChart : renderEmptyChart };

@@ -10,7 +10,7 @@ export function createDateColumn(model: TrendModel): TableColumn {
     measureDatePt(model, 'time', 'cell');
   return {
     heading: model.localizer.t('report.columns.date'),
-    widthPt: textWidthPt + CELL_PADDING_PT,
+    widthPt: textWidthPt + 2 * CELL_PADDING_PT,
   };
 }
 
@@ -19,5 +19,5 @@ export function renderDateCell(
   timestamp: number,
 ): Markup {
   const [date, time] = [formatDate(timestamp, dateStyle), formatDate(timestamp, 'time')];
-  return markup`<td class="date">${date} <bdi class="muted">${time}</bdi></td>`;
+  return markup`<td><p class="date">${date} <span class="muted">${time}</span></p></td>`;
 }

@@ -1,5 +1,6 @@
 import { buildSymbolPath, type PointPaths } from '@/lib/charts/trendPoints';
 
+import { getChartClass } from './chart';
 import { CONTENT_WIDTH_PT, type Series, type TrendModel } from './model';
 import { arrangeColumns, createSpacer, stackBlocks } from '../layout/blocks';
 import { markup, type Markup } from '../layout/markup';
@@ -17,6 +18,7 @@ const SYMBOL_MARGIN_END_PT = 2;
 
 const BAND_SYMBOL = markup`
   <rect class="band" y="1" width="9" height="7"/><path class="limit" d="M0,1h9M0,8h9"/>`;
+const LINE_SYMBOL = markup`<path class="line" d="M0,4.5h9"/>`;
 const NOTE_SYMBOL = markup`
   <g class="note-marker"><rect width="9" height="9" rx="4.5"/><text x="4.5" y="6.9">#</text></g>`;
 
@@ -36,6 +38,7 @@ function listLegendItems(model: TrendModel, series: Series[], hasNotes: boolean)
       label: t(model.isDense ? 'report.legend.dailyMedian' : 'report.legend.reading'),
       symbol: renderPointSymbol('reading'),
     },
+    model.hasWeeklyLine && { label: t('report.legend.weeklyMedian'), symbol: LINE_SYMBOL },
     series.some(({ aboveCount, belowCount }) => aboveCount + belowCount > 0) && {
       label: t('report.columns.outsideRange'),
       symbol: renderPointSymbol('outOfRange'),
@@ -57,7 +60,7 @@ function listLegendItems(model: TrendModel, series: Series[], hasNotes: boolean)
   return items.filter((item) => item !== false);
 }
 
-function layoutLegend(items: LegendItem[], widthPt: number): Block {
+function layoutLegend(items: LegendItem[], chartClass: string, widthPt: number): Block {
   const symbolWidthPt = SYMBOL_MARGIN_START_PT + SYMBOL_SIZE_PT + SYMBOL_MARGIN_END_PT;
   let lineCount = 1;
   let lineWidthPt = 0;
@@ -70,7 +73,7 @@ function layoutLegend(items: LegendItem[], widthPt: number): Block {
   const entries = items.map(
     ({ label, symbol }) => markup`
       <span>
-        <svg class="chart" style="${style}" viewBox="0 0 ${SYMBOL_SIZE_PT} ${SYMBOL_SIZE_PT}">
+        <svg class="${chartClass}" style="${style}" viewBox="0 0 ${SYMBOL_SIZE_PT} ${SYMBOL_SIZE_PT}">
           ${symbol}
         </svg>
         ${label}
@@ -93,7 +96,11 @@ export function layoutChartHeading(
     { widthPt: titleWidthPt, block: layoutText(title, 'heading', titleWidthPt) },
     {
       widthPt: legendWidthPt,
-      block: layoutLegend(listLegendItems(model, series, hasNotes), legendWidthPt),
+      block: layoutLegend(
+        listLegendItems(model, series, hasNotes),
+        getChartClass(model),
+        legendWidthPt,
+      ),
     },
   ];
   return stackBlocks([arrangeColumns(columns, 'bottom'), createSpacer(3)]);

@@ -22,7 +22,7 @@ function layoutChartColumn(model: TrendModel, series: Series): Column {
   const remark =
     median === null ? unit : t('report.charts.median', { value: formatNumber(median), unit });
   const block = stackBlocks([
-    createSpacer(4.5),
+    createSpacer(9),
     layoutText(formatHeading(label, remark), 'label', CHART_WIDTH_PT),
     createSpacer(2.25),
     layoutChart(model, series, {
@@ -37,14 +37,13 @@ function layoutChartColumn(model: TrendModel, series: Series): Column {
   return { widthPt: CHART_WIDTH_PT, block };
 }
 
-/** Returns a chart for each measure that page 1 does not plot. One recording makes no trend. */
+/** Returns a chart for each measure that page 1 does not plot. */
 export function createMeasureChartsSection(model: TrendModel): Section {
   const series = sort(
     model.series.filter((candidate) => candidate !== model.qtc && candidate !== model.heartRate),
     ({ key }) => CHART_ORDER.indexOf(key),
   );
-  const hasTrend = model.heartRate.readings.length > 1;
-  const columns = hasTrend ? series.map((measure) => layoutChartColumn(model, measure)) : [];
+  const columns = model.hasTrend ? series.map((measure) => layoutChartColumn(model, measure)) : [];
   const title = model.localizer.t('report.charts.title');
   const heading = layoutChartHeading(model, { title, series, hasNotes: false });
   return {

@@ -1,7 +1,7 @@
 import { max, range } from 'd3-array';
 import { isSameYear } from 'date-fns/isSameYear';
 
-import { isDensePeriod } from '@/lib/charts/trendChart';
+import { hasWeeklyLine, isDensePeriod } from '@/lib/charts/trendChart';
 import type { DateStyle } from '@/lib/i18n/formatters';
 import { type NumberedNote, numberNotes } from '@/lib/trends/notes';
 import { type Reading, sortOldestFirst } from '@/lib/trends/readings';
@@ -31,7 +31,10 @@ export interface TrendModel extends RenderSettings {
   timeRange: TimeRange;
   /** Includes the year unless every recording is from the year of the report. */
   dateStyle: DateStyle;
+  /** False with fewer than two readable recordings, which leave nothing to chart. */
+  hasTrend: boolean;
   isDense: boolean;
+  hasWeeklyLine: boolean;
 }
 
 function createSeries(
@@ -60,6 +63,7 @@ export function createTrendModel(selection: TrendSelection, settings: RenderSett
   const isCurrentYear = [timeRange.from, timeRange.to].every((time) =>
     isSameYear(time, settings.createdAt),
   );
+  const isDense = isDensePeriod(heartRate.readings);
   return {
     ...settings,
     recordings,
@@ -70,7 +74,9 @@ export function createTrendModel(selection: TrendSelection, settings: RenderSett
     heartRate,
     timeRange,
     dateStyle: isCurrentYear ? 'dayMonth' : 'date',
-    isDense: isDensePeriod(heartRate.readings),
+    hasTrend: heartRate.readings.length > 1,
+    isDense,
+    hasWeeklyLine: isDense && hasWeeklyLine(timeRange),
   };
 }
 

@@ -64,7 +64,7 @@ function layoutReportFacts(model: TrendModel): Block {
       label: t('report.facts.person'),
       value: person.plainText ? person : t('report.person.notGiven'),
     },
-    { label: t('report.recordings.title'), value: counts },
+    { label: t('report.recordings.title'), value: qualities.length > 1 ? counts : qualities[0] },
     { label: t('report.facts.sources'), value: formatList(localizer, sources) },
     { label: t('report.facts.formula'), value: t(`measures.formulas.${model.qtcFormula}`) },
   ];
@@ -98,7 +98,8 @@ export function createOverviewSections(
     const blocks = [
       facts,
       layoutSummary(summaryTitle, summaryPoints, density.summaryStyle),
-      ...(beats ? [beats, layoutMainCharts(model, plotsHeightPt, density.hasNoteKey)] : []),
+      ...(beats ? [beats] : []),
+      ...(model.hasTrend ? [layoutMainCharts(model, plotsHeightPt, density.hasNoteKey)] : []),
     ];
     return [...blocks.map(createBlockSection), createParameterTable(model, density.rowHeightPt)];
   }

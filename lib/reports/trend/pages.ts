@@ -64,9 +64,13 @@ export function layoutTrendReport(model: TrendModel, getDetail: DetailLookup): R
     createMethodSection(model),
     createRecordingsTable(model),
   ];
+  // Without charts, page 1 has room for the details.
+  const [leadingSections, laterSections] = model.hasTrend
+    ? [overviewSections, detailSections]
+    : [[...overviewSections, ...detailSections], []];
   const pages = [
-    ...paginateSections(overviewSections, pageHeightPt, firstPageHeightPt),
-    ...paginateSections(detailSections, pageHeightPt),
+    ...paginateSections(leadingSections, pageHeightPt, firstPageHeightPt),
+    ...paginateSections(laterSections, pageHeightPt),
   ].map((blocks, index) => ({ header: index === 0 ? titleHeader : runningHeader, blocks }));
   return { ...frame, title, pages };
 }

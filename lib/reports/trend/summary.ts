@@ -1,17 +1,16 @@
-import { rollups, sort } from 'd3-array';
+import { groups, rollups, sort, sum } from 'd3-array';
 import type { ParseKeys } from 'i18next';
 
-import { getWatchLabel } from '@/lib/measures/labels';
 import { isGoodReading } from '@/lib/trends/readings';
 
 import type { Series, TrendModel } from './model';
-import { joinText, type RichText, translateRichText } from '../layout/text';
-import { formatList, formatNumberRange } from '../parts/phrases';
+import { joinText, type RichText, type Text, translateRichText } from '../layout/text';
+import { formatNumberRange, formatWatchLabel } from '../parts/phrases';
 
 type SummaryKey<Key = ParseKeys> = Key extends `report.summary.${infer Name}` ? Name : never;
 
 /** A message and its values. `count` also selects the plural form. */
-type Sentence = [key: SummaryKey, values?: Record<string, string | number> & { count?: number }];
+type Sentence = [key: SummaryKey, values?: Record<string, Text | number> & { count?: number }];
 
 /** The QTc levels that drug labels and guidelines refer to, whatever range the user has set. */
 const LOWER_QTC_LEVEL_MS = 480;
@@ -65,11 +64,13 @@ function describeHighestQtc({
   qtc: { highest, readings },
   localizer,
   dateStyle,
+  qtcFormula,
 }: TrendModel): Sentence[] {
   if (!highest || readings.length === 1) return [];
   const countFrom = (levelMs: number): number =>
     readings.filter(({ value }) => value >= levelMs).length;
   const date = localizer.formatDate(highest.recording.startedAt, dateStyle);
+  const formula = localizer.t(`measures.formulas.${qtcFormula}`);
   const levels = {
     lowerLevel: LOWER_QTC_LEVEL_MS,
     upperLevel: UPPER_QTC_LEVEL_MS,
@@ -78,7 +79,7 @@ function describeHighestQtc({
   };
   const reachedKey = levels.upperCount > 0 ? 'bothLevelsReached' : 'lowerLevelReached';
   return [
-    [isGoodReading(highest) ? 'highest' : 'highestNoisy', { value: highest.value, date }],
+    [isGoodReading(highest) ? 'highest' : 'highestNoisy', { formula, value: highest.value, date }],
     [levels.count > 0 ? reachedKey : 'noLevelReached', levels],
   ];
 }
@@ -93,16 +94,14 @@ function describeOtherRanges({ series }: TrendModel): Sentence[] {
     ({ threshold, isPrimary, latest }) => threshold && !isPrimary && latest,
   );
   const countOutside = ({ aboveCount, belowCount }: Series): number => aboveCount + belowCount;
-  const sentences = checked
-    .filter(countOutside)
-    .map((measure): Sentence => [
-      measure.readings.length === 1 ? 'single.outside' : 'outside',
-      {
-        measure: measure.shortLabel,
-        outside: countOutside(measure),
-        count: measure.readings.length,
-      },
-    ]);
+  const sentences = checked.filter(countOutside).map((measure): Sentence => [
+    measure.readings.length === 1 ? 'single.outside' : 'outside',
+    {
+      measure: measure.shortLabel,
+      outside: countOutside(measure),
+      count: measure.readings.length,
+    },
+  ]);
   const inside = checked.filter((measure) => countOutside(measure) === 0);
   if (inside.length === 0) return sentences;
   const [first, second = '', third = ''] = inside.map(({ shortLabel }) => shortLabel);
@@ -125,19 +124,20 @@ function describeWatchLabels({ recordings, localizer }: TrendModel): Sentence[] 
     ({ deviceClassification }) => deviceClassification || [],
   );
   if (classifications.length === 0) return [];
-  // Counted by label, because both watches have a classification that reads "Inconclusive".
-  const labels = new Map(
-    [...new Set(classifications)].map((name) => [name, getWatchLabel(t, name)]),
-  );
-  const counts = rollups(
+  const byName = rollups(
     classifications,
     (group) => group.length,
-    (name) => labels.get(name),
+    (name) => name,
+  ).map(([name, count]) => ({ label: formatWatchLabel(localizer, name), count }));
+  // Merged by label, because both watches have a classification that reads "Inconclusive".
+  const tallies = groups(byName, ({ label }) => label.plainText).map(([, group]) => ({
+    label: group[0].label,
+    count: sum(group, ({ count }) => count),
+  }));
+  const items = sort(tallies, ({ count }) => -count).map(({ label, count }) =>
+    translateRichText(t, 'report.tally', { label, number: formatNumber(count) }),
   );
-  const items = sort(counts, ([, count]) => -count).map(([label, count]) =>
-    t('report.tally', { label, number: formatNumber(count) }),
-  );
-  return [['watchLabels', { labels: formatList(localizer, items) }]];
+  return [['watchLabels', { labels: joinText(items, t('report.listSeparator')) }]];
 }
 
 function translateSentence({ localizer }: TrendModel, [key, values = {}]: Sentence): RichText {
