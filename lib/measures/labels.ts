@@ -1,7 +1,15 @@
 import type { TFunction } from 'i18next';
 
+import type { Localizer } from '@/lib/i18n/localizer';
+import type { QtcFormula } from '@/types/analysis';
 import type { MeasureKey } from '@/types/measures';
 import type { RecordingSummary } from '@/types/recording';
+
+import { getMeasureValue, MEASURES, type MeasureValues } from './measures';
+import { getRangeSide } from './thresholds';
+
+export type MeasuredRecording = Partial<MeasureValues> &
+  Pick<RecordingSummary, 'qtcFormula' | 'outOfRange'>;
 
 /** HealthKit's classifications, then the names of the Withings `afib` codes. */
 const KNOWN_CLASSIFICATIONS = [
@@ -38,4 +46,28 @@ export function getMissingValueReason(
     return t(`measures.missingReasons.t.${reasons.t}`);
   }
   return t('measures.notMeasured');
+}
+
+/** Returns the measure's label. That of QTc names its formula. */
+export function getMeasureLabel(t: TFunction, key: MeasureKey, qtcFormula: QtcFormula): string {
+  const label = t(MEASURES[key].labelKey);
+  return key === 'QTc' ? `${label} ${t(`measures.formulas.${qtcFormula}`)}` : label;
+}
+
+/** Returns text for screen readers, such as "QT, 452 ms, Above your range". */
+export function describeMeasure(
+  { t, formatNumber }: Localizer,
+  values: MeasuredRecording,
+  key: MeasureKey,
+): string {
+  const value = getMeasureValue(values, key);
+  const side = getRangeSide(values.outOfRange, key);
+  const parts = [
+    getMeasureLabel(t, key, values.qtcFormula),
+    value === null
+      ? t('measures.notMeasured')
+      : `${formatNumber(value)} ${t(MEASURES[key].unitKey)}`,
+  ];
+  if (side) parts.push(t(`measures.rangeSides.${side}`));
+  return parts.join(', ');
 }

@@ -1,0 +1,41 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { selectDeletedSummaries } from '@/lib/db/recordingSummaries';
+import { replaceWithTombstone, selectDueTombstones } from '@/lib/db/tombstones';
+import type { ServiceDependencies } from '@/types/dependencies';
+import type { DeletedRecordingSummary } from '@/types/recording';
+
+import { updateRecording } from './updateRecording';
+
+export const PURGE_DELAY_MS = 30 * millisecondsInDay;
+
+export function deleteRecording(
+  dependencies: ServiceDependencies,
+  recordingId: string,
+): Promise<void> {
+  return updateRecording(dependencies, recordingId, { deletedAt: dependencies.getNow() });
+}
+
+export function undeleteRecording(
+  dependencies: ServiceDependencies,
+  recordingId: string,
+): Promise<void> {
+  const undeletedAt = dependencies.getNow();
+  return updateRecording(dependencies, recordingId, { deletedAt: null, undeletedAt });
+}
+
+export function listDeletedRecordings({
+  database,
+}: ServiceDependencies): Promise<DeletedRecordingSummary[]> {
+  return database.runQuery(selectDeletedSummaries);
+}
+
+/** Replaces each recording that was deleted at least `PURGE_DELAY_MS` ago with its tombstone. */
+export function purgeDeletedRecordings(dependencies: ServiceDependencies): Promise<void> {
+  const cutoff = dependencies.getNow() - PURGE_DELAY_MS;
+  return dependencies.database.runTransaction(async (sql) => {
+    for (const tombstone of await selectDueTombstones(sql, cutoff)) {
+      await replaceWithTombstone(sql, tombstone);
+    }
+  });
+}

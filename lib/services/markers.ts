@@ -1,0 +1,34 @@
+import { selectAnalysis, upsertAnalysis } from '@/lib/db/analyses';
+import { areMarkersValid } from '@/lib/ecg';
+import type { Markers } from '@/types/analysis';
+import type { ServiceDependencies } from '@/types/dependencies';
+
+import { applyMarkers } from './analysis';
+import { evaluateRecordings } from './evaluation';
+import { notifyFlaggedRecordings } from './notifications';
+
+interface MarkerChange {
+  recordingId: string;
+  /** `null` restores the automatic markers. */
+  markers: Markers | null;
+}
+
+/** Stores the markers and recomputes the intervals, QTc and alerts of the recording. */
+export async function saveMarkers(
+  dependencies: ServiceDependencies,
+  { recordingId, markers }: MarkerChange,
+): Promise<void> {
+  const now = dependencies.getNow();
+  await dependencies.database.runTransaction(async (sql) => {
+    const analysis = await selectAnalysis(sql, recordingId);
+    if (!analysis) throw new Error(`No analysis exists for recordingId=${recordingId}`);
+    if (markers && !areMarkersValid({ ...analysis, markers })) {
+      throw new RangeError(
+        `markers must be in order and inside the beat, got ${JSON.stringify(markers)}`,
+      );
+    }
+    await upsertAnalysis(sql, applyMarkers(analysis, markers, now));
+    await evaluateRecordings(sql, { now, recordingId });
+  });
+  await notifyFlaggedRecordings(dependencies);
+}

@@ -1,0 +1,30 @@
+import { selectProfile, upsertProfileEntry } from '@/lib/db/profile';
+import type { ServiceDependencies } from '@/types/dependencies';
+import type { Profile } from '@/types/profile';
+
+import { evaluateRecordings } from './evaluation';
+import { notifyFlaggedRecordings } from './notifications';
+
+const PROFILE_FIELDS: (keyof Profile)[] = ['name', 'dateOfBirth', 'sex', 'qtcFormula'];
+
+export function getProfile({ database }: ServiceDependencies): Promise<Profile> {
+  return database.runQuery(selectProfile);
+}
+
+/** Stores the fields that differ. A `qtcFormula` recomputes every QTc in the same transaction. */
+export async function updateProfile(
+  dependencies: ServiceDependencies,
+  changes: Partial<Profile>,
+): Promise<void> {
+  const now = dependencies.getNow();
+  await dependencies.database.runTransaction(async (sql) => {
+    const stored = await selectProfile(sql);
+    for (const field of PROFILE_FIELDS) {
+      const value = changes[field];
+      if (value === undefined || value === stored[field]) continue;
+      await upsertProfileEntry(sql, { field, value, updatedAt: now });
+    }
+    if (changes.qtcFormula) await evaluateRecordings(sql, { now });
+  });
+  if (changes.qtcFormula) await notifyFlaggedRecordings(dependencies);
+}
