@@ -13,6 +13,7 @@ export const TEXT_SIZES = {
   headline: { fontSize: 22, lineHeight: 28 },
   value: { fontSize: 20, lineHeight: 26 },
   title: { fontSize: 17, lineHeight: 22 },
+  button: { fontSize: 16, lineHeight: 21 },
   body: { fontSize: 15, lineHeight: 21 },
   secondary: { fontSize: 13, lineHeight: 18 },
   caption: { fontSize: 12, lineHeight: 16 },

@@ -1,0 +1,15 @@
+import { createURL } from 'expo-linking';
+import { openAuthSessionAsync } from 'expo-web-browser';
+
+import type { AuthBrowser } from '@/types/device';
+
+export function createAuthBrowser(): AuthBrowser {
+  const returnUrl = createURL('withings-callback');
+  return {
+    returnUrl,
+    async openAuthSession(url) {
+      const result = await openAuthSessionAsync(url, returnUrl);
+      return result.type === 'success' ? result.url : null;
+    },
+  };
+}
