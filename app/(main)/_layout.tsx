@@ -1,0 +1,18 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { BackgroundTasks } from '@/components/app/BackgroundTasks';
+
+/** Keeps the tabs below a screen that a link or a notification opens. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout(): ReactElement {
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+      <BackgroundTasks />
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import type { RecordingFilters, Source } from '@/types/recording';
+
+export const queryKeys = {
+  storage: ['storage'],
+  preferences: ['preferences'],
+  profile: ['profile'],
+  thresholds: ['thresholds'],
+  alerts: ['alerts'],
+  unreadAlertCount: ['unreadAlertCount'],
+  healthStatus: ['healthStatus'],
+  notificationPermission: ['notificationPermission'],
+  latestRecording: ['latestRecording'],
+  deletedRecordings: ['deletedRecordings'],
+  sourceLink: (source: Source) => ['sourceLink', source] as const,
+  recordingPages: (filters: RecordingFilters) => ['recordingPages', filters] as const,
+  recordingSummaries: (filters: RecordingFilters) => ['recordingSummaries', filters] as const,
+  recordingCount: (filters: RecordingFilters) => ['recordingCount', filters] as const,
+  recordingDetail: (recordingId: string) => ['recordingDetail', recordingId] as const,
+  recordingSignal: (recordingId: string) => ['recordingSignal', recordingId] as const,
+};
