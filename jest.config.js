@@ -43,7 +43,7 @@ module.exports = {
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/{tests/acceptance,components,lib}/**/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver.js',
-      setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeModules.ts'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setUpAcceptance.ts'],
       transform: {
         '\\.mjs$': iosPreset.transform['\\.[jt]sx?$'],
         '\\.css$': '<rootDir>/tests/support/emptyTransform.js',

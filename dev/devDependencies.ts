@@ -1,0 +1,63 @@
+import { createDeviceDependencies } from '@/lib/platform';
+import { openSqlConnection } from '@/lib/platform/sqlConnection';
+import type { AppDependencies } from '@/types/dependencies';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { type CsvEcg, createFakeEcg } from './appleHealth/csvEcg';
+import { createBrowserStandIns } from './browser';
+import { createSyntheticHistory } from './ecg/syntheticHistory';
+import { getScenario } from './scenarios';
+import type { DevDependencies } from './scenarios/scenario';
+import { createMemoryDatabaseFile } from './standIns/databaseFile';
+import { createFakeHealthStore, type FakeEcg } from './standIns/healthStore';
+import { createMemoryKeyValueStore } from './standIns/keyValueStore';
+
+/** Keeps fake recordings out of the real database on a phone that has run both entries. */
+const NAMESPACE = 'beatspan-dev';
+
+const IS_BROWSER = Platform.OS === 'web';
+
+/** Set by `prepareDevEnvironment` when `ECG_DIRECTORY` is set. */
+const CSV_RECORDINGS_PATH = process.env.EXPO_PUBLIC_CSV_RECORDINGS_PATH;
+
+function getScenarioName(): string | undefined {
+  const queryValue = IS_BROWSER ? new URLSearchParams(location.search).get('scenario') : null;
+  return queryValue ?? process.env.EXPO_PUBLIC_SCENARIO;
+}
+
+async function loadHealthRecordings(): Promise<FakeEcg[]> {
+  if (!CSV_RECORDINGS_PATH) return createSyntheticHistory({ now: Date.now() });
+  const origin = IS_BROWSER ? location.origin : `http://${Constants.expoConfig?.hostUri}`;
+  const response = await fetch(origin + CSV_RECORDINGS_PATH);
+  const csvEcgs: CsvEcg[] = await response.json();
+  return csvEcgs.map(createFakeEcg);
+}
+
+function createMemoryStorage(): Pick<
+  AppDependencies,
+  'databaseFile' | 'keyStore' | 'keyValueStore'
+> {
+  return {
+    databaseFile: createMemoryDatabaseFile(() => openSqlConnection(':memory:')),
+    keyStore: createMemoryKeyValueStore(),
+    keyValueStore: createMemoryKeyValueStore(),
+  };
+}
+
+/** Scenarios and CSV recordings live in memory, so each reload starts them afresh. */
+export async function createDevDependencies(): Promise<AppDependencies> {
+  const scenarioName = getScenarioName();
+  const usesMemoryStorage = Boolean(scenarioName || CSV_RECORDINGS_PATH);
+  const dependencies: DevDependencies = {
+    ...createDeviceDependencies(NAMESPACE),
+    ...(IS_BROWSER && createBrowserStandIns(NAMESPACE)),
+    ...(usesMemoryStorage && createMemoryStorage()),
+    healthStore: createFakeHealthStore(await loadHealthRecordings()),
+    cloud: null,
+  };
+  // A phone remembers the authorization request across launches, as stored data does.
+  dependencies.healthStore.wasRequested = !usesMemoryStorage;
+  if (scenarioName) await getScenario(scenarioName)(dependencies);
+  return dependencies;
+}

@@ -1,0 +1,70 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+
+import type { Browser, Page } from 'playwright-core';
+import createStaticHandler from 'sirv';
+
+import { prepareDevEnvironment } from './devEnvironment';
+
+export const OUTPUT_DIRECTORY = join(__dirname, '..', '..', 'output');
+
+const PREVIEW_DIRECTORY = join(OUTPUT_DIRECTORY, 'preview');
+
+/** iPhone SE (first generation), iPhone 14 and iPhone 15 Pro Max, keyed by width in points. */
+export const PHONES = {
+  320: { height: 568, insets: { top: 20, bottom: 0 } },
+  390: { height: 844, insets: { top: 47, bottom: 34 } },
+  430: { height: 932, insets: { top: 59, bottom: 34 } },
+};
+
+export interface PhoneOptions {
+  width?: keyof typeof PHONES;
+  locale?: string;
+}
+
+/** Exports the dev entry for the browser. A development bundle inlines no cached variables. */
+export function buildPreview(): void {
+  execFileSync(
+    'npx',
+    ['expo', 'export', '--dev', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY, 'dev'],
+    {
+      env: {
+        ...process.env,
+        ...prepareDevEnvironment(),
+        NODE_ENV: 'development',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
+}
+
+export async function servePreview(): Promise<{ origin: string; close: () => void }> {
+  const server = createServer(createStaticHandler(PREVIEW_DIRECTORY, { single: true, dev: true }));
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.address() as AddressInfo;
+  return { origin: `http://127.0.0.1:${port}`, close: () => server.close() };
+}
+
+/** Opens a page with a phone's size, touch screen and safe areas. */
+export async function openPhonePage(
+  browser: Browser,
+  { width = 390, locale = 'en-GB' }: PhoneOptions = {},
+): Promise<Page> {
+  const { height, insets } = PHONES[width];
+  const page = await browser.newPage({
+    viewport: { width, height },
+    deviceScaleFactor: 2,
+    hasTouch: true,
+    locale,
+  });
+  // A development bundle connects to Metro, which a static preview does not have.
+  await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  return page;
+}

@@ -1,0 +1,16 @@
+import { APP_SCENARIOS } from './app';
+import type { Scenario } from './scenario';
+
+const SCENARIOS: Record<string, Scenario | undefined> = {
+  ...APP_SCENARIOS,
+};
+
+export function getScenario(name: string): Scenario {
+  const scenario = SCENARIOS[name];
+  if (!scenario) {
+    throw new RangeError(
+      `scenario must be one of ${Object.keys(SCENARIOS).join(', ')}, got ${name}`,
+    );
+  }
+  return scenario;
+}

@@ -1,0 +1,32 @@
+import type { ExportDirectory } from '@/types/files';
+import { concatBytes } from '@noble/hashes/utils.js';
+
+export interface MemoryExportDirectory extends ExportDirectory {
+  listUris(): string[];
+  readFile(uri: string): Uint8Array;
+}
+
+export function createMemoryExportDirectory(): MemoryExportDirectory {
+  const chunksByUri = new Map<string, Uint8Array[]>();
+  return {
+    async createFile(fileName) {
+      const uri = `memory:///${fileName}`;
+      const chunks: Uint8Array[] = [];
+      chunksByUri.set(uri, chunks);
+      return {
+        uri,
+        async appendBytes(bytes) {
+          chunks.push(bytes);
+        },
+        close: async () => undefined,
+      };
+    },
+    removeAllFiles: async () => chunksByUri.clear(),
+    listUris: () => [...chunksByUri.keys()],
+    readFile(uri) {
+      const chunks = chunksByUri.get(uri);
+      if (!chunks) throw new Error(`No file exists at uri=${uri}`);
+      return concatBytes(...chunks);
+    },
+  };
+}
