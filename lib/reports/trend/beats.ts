@@ -1,5 +1,3 @@
-import { groups } from 'd3-array';
-
 import { getMissingValueReason } from '@/lib/measures/labels';
 import type { MeasureStatistics } from '@/lib/trends/statistics';
 import type { RecordingSummary } from '@/types/recording';
