@@ -10,6 +10,7 @@ export const queryKeys = {
   healthStatus: ['healthStatus'],
   notificationPermission: ['notificationPermission'],
   latestRecording: ['latestRecording'],
+  allRecordingPages: ['recordingPages'],
   deletedRecordings: ['deletedRecordings'],
   sourceLink: (source: Source) => ['sourceLink', source] as const,
   recordingPages: (filters: RecordingFilters) => ['recordingPages', filters] as const,
