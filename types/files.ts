@@ -18,6 +18,8 @@ export interface FileWriter {
 export interface ExportDirectory {
   createFile(fileName: string): Promise<FileWriter>;
   removeAllFiles(): Promise<void>;
+  /** Returns the free space of the disk that holds the directory. */
+  getAvailableByteCount(): number;
 }
 
 export type ExportMimeType = 'application/pdf' | 'application/json' | 'application/zip';

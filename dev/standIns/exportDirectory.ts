@@ -22,6 +22,7 @@ export function createMemoryExportDirectory(): MemoryExportDirectory {
       };
     },
     removeAllFiles: async () => chunksByUri.clear(),
+    getAvailableByteCount: () => Infinity,
     listUris: () => [...chunksByUri.keys()],
     readFile(uri) {
       const chunks = chunksByUri.get(uri);

@@ -42,7 +42,7 @@ function buildCondition(selection: RecordingSelection): {
   if (timeRange) addClause('startedAt BETWEEN ? AND ?', timeRange.from, timeRange.to);
   if (source) addClause('source = ?', source);
   if (outOfRangeOnly) addClause("outOfRange != '[]'");
-  if (recordingId) addClause('id = ?', recordingId);
+  if (recordingId !== undefined) addClause('id = ?', recordingId);
   if (after) addClause('(startedAt, id) < (?, ?)', after.startedAt, after.id);
   return { condition: clauses.join(' AND '), parameters };
 }

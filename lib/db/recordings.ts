@@ -12,6 +12,14 @@ export function selectRecording(sql: SqlExecutor, id: string): Promise<Recording
   return selectRow<Recording>(sql, 'SELECT * FROM recordings WHERE id = ?', [id]);
 }
 
+/** Returns the recordings oldest first. One JSON parameter avoids SQLite's parameter limit. */
+export function selectRecordingsByIds(sql: SqlExecutor, ids: string[]): Promise<Recording[]> {
+  return sql.selectRows<Recording>(
+    'SELECT * FROM recordings WHERE id IN (SELECT value FROM json_each(?)) ORDER BY startedAt, id',
+    [JSON.stringify(ids)],
+  );
+}
+
 /** Includes deleted and purged recordings. */
 export async function selectKnownExternalIds(sql: SqlExecutor, source: Source): Promise<string[]> {
   const rows = await sql.selectRows<{ externalId: string }>(

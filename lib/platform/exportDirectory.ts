@@ -25,4 +25,6 @@ export const exportDirectory: ExportDirectory = {
       if (directory.exists) directory.delete();
     }
   },
+
+  getAvailableByteCount: () => Paths.availableDiskSpace,
 };
