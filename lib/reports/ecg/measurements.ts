@@ -3,7 +3,7 @@ import type { RecordingDetail } from '@/types/recording';
 
 import { allocateWidthsPt, arrangeColumns, createSpacer, stackBlocks } from '../layout/blocks';
 import type { Block } from '../layout/pagination';
-import { joinText, layoutText, measureTextPt } from '../layout/text';
+import { joinPhrases, layoutText, measureTextPt } from '../layout/text';
 import { PT_PER_MM } from '../paper';
 import { fitBeatPanelScale, layoutBeatPanel } from '../parts/beatPanel';
 import { formatCalibration } from '../parts/ecgPaper';
@@ -53,7 +53,7 @@ function listFacts(
     { label: t('ecgReport.facts.length'), value: sampleRateHz === null ? MISSING_VALUE : length },
     {
       label: t('ecgReport.facts.signal'),
-      value: joinText([
+      value: joinPhrases([
         t(`measures.quality.${analysis.quality}`),
         analysis.quality !== 'unreadable' && beatsUsed,
       ]),
@@ -108,7 +108,7 @@ export function layoutMeasurements(
   const panelWidthPt = BEAT_PANEL_SIZE.widthMm * PT_PER_MM;
   const textWidthPt = widthPt - panelWidthPt - PANEL_GAP_PT;
   const scale = fitBeatPanelScale([detail.analysis], BEAT_PANEL_SIZE);
-  const caption = joinText([
+  const caption = joinPhrases([
     localizer.t('ecgReport.medianBeat'),
     formatCalibration(localizer, scale),
   ]);

@@ -10,6 +10,7 @@ import { type Block, paginateSections, type Section, SECTION_GAP_PT } from '../l
 import {
   formatHeading,
   isolateText,
+  joinPhrases,
   joinText,
   layoutText,
   TEXT_STYLES,
@@ -55,7 +56,7 @@ function layoutHeader(
   isFirstPage: boolean,
 ): Block {
   const { t, formatDate } = settings.localizer;
-  const subtitle = joinText([
+  const subtitle = joinPhrases([
     formatDate(startedAt, 'weekdayDate'),
     formatDate(startedAt, 'time'),
     describePerson(settings),
@@ -122,7 +123,7 @@ function layoutTraceCaption(
   const hasRanges =
     item.analysis.quality !== 'unreadable' &&
     Object.values(thresholds).some(({ enabled }) => enabled);
-  const text = joinText([
+  const text = joinPhrases([
     formatCalibration(localizer, {
       speedMmPerS: STANDARD_SPEED_MM_PER_S,
       gainMmPerMv: STANDARD_GAIN_MM_PER_MV,

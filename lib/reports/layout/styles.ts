@@ -31,11 +31,12 @@ sup { font-size: 75%; line-height: 0; font-weight: 400; color: ${COLORS.mutedFor
 .remark { font-size: 7.25pt; line-height: 0; font-weight: 400; color: ${COLORS.mutedForeground} }
 .heading .remark { font-size: 8pt; margin-inline-start: 2pt }
 .end { display: block; text-align: end }
-.figure, .date { white-space: nowrap }
-.figure .remark { unicode-bidi: isolate }
+.nowrap, .figure, .date { white-space: nowrap }
+.remark, .phrase { unicode-bidi: isolate }
+.ltr { direction: ltr }
 .date { display: flex; justify-content: space-between; margin-inline-end: ${CELL_PADDING_PT}pt }
 .center { text-align: center }
-.note { white-space: pre-wrap }
+.note { width: fit-content; max-width: 100%; white-space: pre-wrap }
 .badge { display: inline-block; width: 9pt; margin-top: 0.75pt; border-radius: 50%; text-align: center;
   vertical-align: top; font-size: 6.5pt; font-weight: 700; line-height: 9pt;
   color: ${COLORS.card}; background: ${COLORS.foreground} }`;
@@ -48,8 +49,8 @@ main { flex: 1; min-height: 0 }
 .bottom { align-items: flex-end }
 .rule { height: 0.75pt; background: ${COLORS.border} }
 .facts { border-radius: 6pt; background: ${COLORS.muted} }
-.brand { display: flex; justify-content: flex-end; align-items: center; font-size: 11pt; font-weight: 700 }
-.brand svg { margin-inline-end: 4pt }`;
+.brand { display: flex; justify-content: flex-end; align-items: center; gap: 4pt;
+  font-size: 11pt; font-weight: 700 }`;
 
 const TABLE_CSS = `
 table { width: 100%; table-layout: fixed; border-spacing: 0;

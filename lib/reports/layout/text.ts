@@ -35,13 +35,15 @@ export type Text = string | RichText;
 
 export const PHRASE_SEPARATOR = ' · ';
 
+const RIGHT_TO_LEFT_LETTER = /[\u05d0-\u05ea\u0621-\u064a]/;
+
 const MIN_FONT_SCALE = 0.75;
 /** Spaces, and Thai and CJK characters, between which a line may break. */
 const WORD_BOUNDARY = /[\s\u0e00-\u0e7f\u3000-\u9fff]+/;
 const EMPHASIS_TAG = /<\/?b>/;
 const PLACEHOLDER = /{{(\w+)}}/;
 
-export function toRichText(text: Text): RichText {
+function toRichText(text: Text): RichText {
   return typeof text === 'string' ? { plainText: text, content: markup`${text}` } : text;
 }
 
@@ -61,7 +63,7 @@ export function isolateText(text: string): RichText {
 }
 
 /** Joins the items that are not empty. */
-export function joinText(items: (Text | false | null)[], separator = PHRASE_SEPARATOR): RichText {
+export function joinText(items: (Text | false | null)[], separator: string): RichText {
   const parts = items
     .flatMap((item) => (item ? toRichText(item) : []))
     .filter(({ plainText }) => plainText);
@@ -72,6 +74,16 @@ export function joinText(items: (Text | false | null)[], separator = PHRASE_SEPA
       separator,
     ),
   };
+}
+
+/** Separates phrases by dots. On a right-to-left page, a Latin one such as "25 mm/s" stays whole. */
+export function joinPhrases(phrases: (Text | false | null)[]): RichText {
+  const isolatedPhrases = phrases.map((phrase) => {
+    const { plainText, content } = toRichText(phrase || '');
+    const className = RIGHT_TO_LEFT_LETTER.test(plainText) ? 'phrase' : 'phrase ltr';
+    return styleText({ plainText, content }, className);
+  });
+  return joinText(isolatedPhrases, PHRASE_SEPARATOR);
 }
 
 /**
@@ -108,8 +120,10 @@ export function layoutText(text: Text, styleName: TextStyleName, widthPt: number
   const isShrunk = fontScale < 1 && fontScale >= MIN_FONT_SCALE;
   const font = isShrunk ? { ...style, fontSizePt: style.fontSizePt * fontScale } : style;
   const sizeAttribute = isShrunk && markup` style="font-size:${font.fontSizePt}pt"`;
-  const element = markup`<p class="${styleName}"${sizeAttribute}>${content}</p>`;
   const lineCount = plainText === '' ? 0 : wrapText(plainText, font, widthPt).length;
+  // In an unexpectedly wide system font, a single line runs into the gap beside it and stays single.
+  const className = lineCount === 1 ? `${styleName} nowrap` : styleName;
+  const element = markup`<p class="${className}"${sizeAttribute}>${content}</p>`;
   return { heightPt: lineCount * style.lineHeightPt, render: () => element };
 }
 

@@ -5,7 +5,7 @@ export interface Font {
   isBold?: boolean;
 }
 
-/** Upper bounds in em for Inter Regular. Unlisted ASCII, digits included, takes the first range. */
+/** Widths in em, rounded up from Inter and Noto Sans, of characters unlike the rest of their range. */
 const CHARACTER_WIDTHS_EM: [number, string][] = [
   [0.29, " \u00a0\u202fijlI.,:;!'·ìíîïıίι"],
   [0.4, 'ftr()[]/'],
@@ -15,21 +15,23 @@ const CHARACTER_WIDTHS_EM: [number, string][] = [
   [0.9, 'mw↑↓…жшщюњψω'],
   [1.03, 'MW@%—ÆæŒœΜΦΨМФЫЖШЩЮДЪљ'],
   [0.78, 'мыфφ'],
+  [0.42, 'اآأإויןזנเใะโไािीॉोौ'],
+  [0.55, 'بتثنيىئل'],
+  [1.05, 'سشصضطظฌญฒณआऑओऔख'],
 ];
 
 /** The last code point of each range, and its width in em. Scripts Inter lacks use a system font. */
 const RANGE_WIDTHS_EM: [number, number][] = [
   [0x007f, 0.65], // ASCII
   [0x02ff, 0.78], // Accented Latin
-  [0x036f, 0], // Combining marks
   [0x03ab, 0.78], // Greek capitals
   [0x03ff, 0.68], // Greek
   [0x042f, 0.78], // Cyrillic capitals
-  [0x05ff, 0.65], // Cyrillic and Hebrew
-  [0x08ff, 0.62], // Arabic
-  [0x097f, 0.64], // Devanagari, averaged over letters and vowel signs
+  [0x058f, 0.65], // Cyrillic
+  [0x08ff, 0.68], // Hebrew and Arabic
+  [0x097f, 0.76], // Devanagari
   [0x0dff, 1.1], // Other Indic scripts
-  [0x0e7f, 0.58], // Thai, averaged likewise
+  [0x0e7f, 0.7], // Thai
   [0x1dff, 1.1],
   [0x1fff, 0.78], // Vietnamese and polytonic Greek
   [0x205f, 0.6], // Punctuation
@@ -38,6 +40,9 @@ const RANGE_WIDTHS_EM: [number, number][] = [
   [0xffff, 1.03], // CJK
 ];
 
+/** The Latin, Hebrew, Arabic, Devanagari and Thai marks that sit above or below a letter. */
+const NONSPACING_MARK =
+  /[\u0300-\u036f\u05b0-\u05bd\u064b-\u0652\u0901\u0902\u093c\u0941-\u0948\u094d\u0e31\u0e34-\u0e3a\u0e47-\u0e4e]/;
 const EMOJI_WIDTH_EM = 1.4;
 const BOLD_WIDTH_RATIO = 1.06;
 /** Absorbs rounding when text is laid out in exactly its estimated width. */
@@ -53,7 +58,8 @@ function getCharacterWidthEm(character: string): number {
   let widthEm = widthsEm.get(character);
   if (widthEm === undefined) {
     const codePoint = character.codePointAt(0) as number;
-    widthEm = RANGE_WIDTHS_EM.find(([last]) => codePoint <= last)?.[1] ?? EMOJI_WIDTH_EM;
+    const rangeWidthEm = RANGE_WIDTHS_EM.find(([last]) => codePoint <= last)?.[1];
+    widthEm = NONSPACING_MARK.test(character) ? 0 : (rangeWidthEm ?? EMOJI_WIDTH_EM);
     widthsEm.set(character, widthEm);
   }
   return widthEm;

@@ -31,7 +31,7 @@ const CALIBRATIONS: Calibration[] = [
 const SMALLEST_CALIBRATION: Calibration = { speedMmPerS: 25, gainMmPerMv: 1 };
 const TOP_MARGIN_MM = 1;
 /** The band under the trace that holds the QT bracket and its label. */
-const BRACKET_HEIGHT_MM = 5;
+const BRACKET_HEIGHT_MM = 4;
 const BRACKET_RISE_MM = 7;
 
 /** The cardiac cycle around the R peak, as shares of RR, and its length at slow rates. */

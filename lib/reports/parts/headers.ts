@@ -4,7 +4,7 @@ import { LOGO } from '@/lib/theme/logo';
 import { arrangeColumns, createSpacer, stackBlocks } from '../layout/blocks';
 import { markup } from '../layout/markup';
 import type { Block } from '../layout/pagination';
-import { joinText, layoutText, styleText, type Text } from '../layout/text';
+import { joinPhrases, layoutText, styleText, type Text } from '../layout/text';
 
 const LOGO_SIZE_PT = 16.5;
 const BRAND_WIDTH_PT = 84;
@@ -47,7 +47,7 @@ export function layoutTitleHeader(title: string, subtitle: Text, widthPt: number
 
 /** Identifies a later page that has been separated from the first. */
 export function layoutRunningHeader(title: string, subtitle: Text, widthPt: number): Block {
-  const text = joinText([styleText(title, 'strong'), subtitle]);
+  const text = joinPhrases([styleText(title, 'strong'), subtitle]);
   const line = addBrand(widthPt, (textWidthPt) => [
     createSpacer(2.25),
     layoutText(styleText(text, 'muted'), 'body', textWidthPt),

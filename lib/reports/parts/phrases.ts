@@ -5,7 +5,7 @@ import { getWatchLabel } from '@/lib/measures/labels';
 import { RANGE_ARROWS } from '@/lib/measures/thresholds';
 import type { RangeSide } from '@/types/measures';
 
-import { emphasizeText, isolateText, joinText, type RichText } from '../layout/text';
+import { emphasizeText, isolateText, joinPhrases, type RichText } from '../layout/text';
 import type { AgeBand } from '../privacy';
 import type { RenderSettings } from '../types';
 
@@ -58,5 +58,5 @@ export function describePerson({ localizer, person }: RenderSettings): RichText 
         date: formatDate(parseISO(`${dateOfBirth}T12:00`).getTime(), 'date'),
       })
     : ageBand && formatAgeBand(localizer, ageBand);
-  return joinText([name && isolateText(name), age, sex && t(`report.person.sexes.${sex}`)]);
+  return joinPhrases([name && isolateText(name), age, sex && t(`report.person.sexes.${sex}`)]);
 }

@@ -4,7 +4,7 @@ import type { RecordingSummary } from '@/types/recording';
 
 import { arrangeColumns, createSpacer, getMaxHeightPt, stackBlocks } from '../layout/blocks';
 import type { Block } from '../layout/pagination';
-import { joinText, layoutText } from '../layout/text';
+import { joinPhrases, layoutText } from '../layout/text';
 import { PT_PER_MM } from '../paper';
 import { fitBeatPanelScale, layoutBeatPanel } from '../parts/beatPanel';
 import { type Calibration, type EcgPaperSize, formatCalibration } from '../parts/ecgPaper';
@@ -19,7 +19,7 @@ interface FeaturedBeat {
 
 /** For one, two and three panels. */
 const PANEL_SIZES: EcgPaperSize[] = [
-  { widthMm: 185, heightMm: 50 },
+  { widthMm: 185, heightMm: 45 },
   { widthMm: 90, heightMm: 30 },
   { widthMm: 55, heightMm: 30 },
 ];
@@ -59,7 +59,7 @@ function layoutPanelHeader(
     alignment: 'end',
   });
   const title = t(`report.beats.${role}`);
-  const details = joinText([
+  const details = joinPhrases([
     `${formatDate(recording.startedAt, model.dateStyle)} ${formatDate(recording.startedAt, 'time')}`,
     t('report.beats.heartRate', { value: formatNumber(heartRate.getValue(recording)) }),
     recording.quality === 'noisy' && t('measures.quality.noisy'),
@@ -75,7 +75,7 @@ function layoutPanelHeader(
 }
 
 function layoutCaption({ localizer, qtc }: TrendModel, calibration: Calibration): Block {
-  const text = joinText([
+  const text = joinPhrases([
     localizer.t('report.beats.caption', { measure: qtc.label }),
     formatCalibration(localizer, calibration),
   ]);

@@ -13,14 +13,14 @@ interface LegendItem {
 }
 
 const SYMBOL_SIZE_PT = 9;
-const SYMBOL_MARGIN_START_PT = 7;
-const SYMBOL_MARGIN_END_PT = 2;
+const ITEM_GAP_PT = 7;
+const LABEL_GAP_PT = 2;
 
 const BAND_SYMBOL = markup`
   <rect class="band" y="1" width="9" height="7"/><path class="limit" d="M0,1h9M0,8h9"/>`;
 const LINE_SYMBOL = markup`<path class="line" d="M0,4.5h9"/>`;
 const NOTE_SYMBOL = markup`
-  <g class="note-marker"><rect width="9" height="9" rx="4.5"/><text x="4.5" y="6.9">#</text></g>`;
+  <path class="guide" d="M4.5,9V4"/><g class="note-marker"><rect x="2" width="5" height="5" rx="2.5"/></g>`;
 
 function renderPointSymbol(kind: keyof PointPaths): Markup {
   const center = { x: SYMBOL_SIZE_PT / 2, y: SYMBOL_SIZE_PT / 2 };
@@ -61,7 +61,7 @@ function listLegendItems(model: TrendModel, series: Series[], hasNotes: boolean)
 }
 
 function layoutLegend(items: LegendItem[], chartClass: string, widthPt: number): Block {
-  const symbolWidthPt = SYMBOL_MARGIN_START_PT + SYMBOL_SIZE_PT + SYMBOL_MARGIN_END_PT;
+  const symbolWidthPt = ITEM_GAP_PT + SYMBOL_SIZE_PT + LABEL_GAP_PT;
   let lineCount = 1;
   let lineWidthPt = 0;
   for (const { label } of items) {
@@ -69,13 +69,11 @@ function layoutLegend(items: LegendItem[], chartClass: string, widthPt: number):
     lineWidthPt += itemWidthPt;
     if (lineWidthPt > widthPt) [lineCount, lineWidthPt] = [lineCount + 1, itemWidthPt];
   }
-  const style = `width:${SYMBOL_SIZE_PT}pt;height:${SYMBOL_SIZE_PT}pt;margin-inline:${SYMBOL_MARGIN_START_PT}pt ${SYMBOL_MARGIN_END_PT}pt`;
+  const viewBox = `0 0 ${SYMBOL_SIZE_PT} ${SYMBOL_SIZE_PT}`;
   const entries = items.map(
     ({ label, symbol }) => markup`
-      <span>
-        <svg class="${chartClass}" style="${style}" viewBox="0 0 ${SYMBOL_SIZE_PT} ${SYMBOL_SIZE_PT}">
-          ${symbol}
-        </svg>
+      <span style="margin-inline-start:${ITEM_GAP_PT}pt;gap:${LABEL_GAP_PT}pt">
+        <svg class="${chartClass}" width="${SYMBOL_SIZE_PT}pt" viewBox="${viewBox}">${symbol}</svg>
         ${label}
       </span>`,
   );

@@ -21,21 +21,49 @@ import { CONTENT_WIDTH_PT, type TrendModel } from './model';
 import { createParameterTable } from './parameterTable';
 import { writeSummary } from './summary';
 
+interface Overview {
+  sections: Section[];
+  /** What page 1 has no room for. It opens page 2. */
+  deferredSections: Section[];
+}
+
 interface Density {
   summaryStyle: TextStyleName;
+  tableStyle: TextStyleName;
   rowHeightPt: number;
   hasNoteKey: boolean;
+  hasBeats: boolean;
   /** The density is used when it leaves the plots at least this height. */
   minPlotsHeightPt: number;
 }
 
-/** From the most generous. Long translations and Letter paper need the later ones. */
-const DENSITIES: Density[] = [
-  { summaryStyle: 'body', rowHeightPt: 15, hasNoteKey: true, minPlotsHeightPt: 160 },
-  { summaryStyle: 'body', rowHeightPt: 13.5, hasNoteKey: true, minPlotsHeightPt: 145 },
-  { summaryStyle: 'compact', rowHeightPt: 12.75, hasNoteKey: true, minPlotsHeightPt: 135 },
-  { summaryStyle: 'compact', rowHeightPt: 12.75, hasNoteKey: false, minPlotsHeightPt: 100 },
-];
+const SPACIOUS: Density = {
+  summaryStyle: 'body',
+  tableStyle: 'compact',
+  rowHeightPt: 15,
+  hasNoteKey: true,
+  hasBeats: true,
+  minPlotsHeightPt: 160,
+};
+const REGULAR: Density = { ...SPACIOUS, rowHeightPt: 13.5, minPlotsHeightPt: 145 };
+const COMPACT: Density = {
+  ...REGULAR,
+  summaryStyle: 'compact',
+  rowHeightPt: 12.75,
+  minPlotsHeightPt: 130,
+};
+const TIGHT: Density = {
+  ...COMPACT,
+  summaryStyle: 'cell',
+  tableStyle: 'cell',
+  rowHeightPt: 11.25,
+  hasNoteKey: false,
+  minPlotsHeightPt: 105,
+};
+const WITHOUT_BEATS: Density = { ...COMPACT, hasNoteKey: false, hasBeats: false };
+
+/** Long translations, Letter paper and a long name each call for a later entry. */
+const DENSITIES = [SPACIOUS, REGULAR, COMPACT, { ...COMPACT, hasNoteKey: false }, TIGHT];
 
 const MAX_PLOTS_HEIGHT_PT = 230;
 const BULLET_WIDTH_PT = 10.5;
@@ -83,39 +111,46 @@ function layoutSummary(title: string, points: RichText[], styleName: TextStyleNa
   return stackBlocks([layoutText(title, 'heading', CONTENT_WIDTH_PT), createSpacer(3), ...items]);
 }
 
-/** Returns the sections of page 1. The charts take the height that the text leaves. */
-export function createOverviewSections(
+function getSectionsHeightPt(sections: Section[]): number {
+  const contentPt = sum(sections, ({ frameHeightPt, rows }) => frameHeightPt + sumHeightsPt(rows));
+  return contentPt + (sections.length - 1) * SECTION_GAP_PT;
+}
+
+/** Lays out page 1 at the first density that fits. The charts take the height that is left. */
+export function layoutOverview(
   model: TrendModel,
   getDetail: DetailLookup,
   pageHeightPt: number,
-): Section[] {
+): Overview {
   const facts = layoutReportFacts(model);
   const summaryTitle = model.localizer.t('report.summary.title');
   const summaryPoints = writeSummary(model);
   const beats = layoutBeats(model, getDetail);
+  const beatSections = beats ? [createBlockSection(beats)] : [];
 
   function createSections(density: Density, plotsHeightPt: number): Section[] {
-    const blocks = [
-      facts,
-      layoutSummary(summaryTitle, summaryPoints, density.summaryStyle),
-      ...(beats ? [beats] : []),
-      ...(model.hasTrend ? [layoutMainCharts(model, plotsHeightPt, density.hasNoteKey)] : []),
+    const charts = model.hasTrend
+      ? [layoutMainCharts(model, plotsHeightPt, density.hasNoteKey)]
+      : [];
+    return [
+      createBlockSection(facts),
+      createBlockSection(layoutSummary(summaryTitle, summaryPoints, density.summaryStyle)),
+      ...(density.hasBeats ? beatSections : []),
+      ...charts.map(createBlockSection),
+      createParameterTable(model, density.tableStyle, density.rowHeightPt),
     ];
-    return [...blocks.map(createBlockSection), createParameterTable(model, density.rowHeightPt)];
   }
 
-  let sections: Section[] = [];
-  for (const density of DENSITIES) {
-    sections = createSections(density, density.minPlotsHeightPt);
-    const usedPt = sum(sections, ({ frameHeightPt, rows }) => frameHeightPt + sumHeightsPt(rows));
-    const sparePt = Math.floor(pageHeightPt - usedPt - (sections.length - 1) * SECTION_GAP_PT);
-    if (sparePt >= 0) {
-      return createSections(
-        density,
-        Math.min(MAX_PLOTS_HEIGHT_PT, density.minPlotsHeightPt + sparePt),
-      );
-    }
+  function getSpareHeightPt(density: Density): number {
+    return Math.floor(
+      pageHeightPt - getSectionsHeightPt(createSections(density, density.minPlotsHeightPt)),
+    );
   }
-  // Nothing is cut: the parameter table continues on the next page.
-  return sections;
+
+  const density = DENSITIES.find((candidate) => getSpareHeightPt(candidate) >= 0) ?? WITHOUT_BEATS;
+  const plotsHeightPt = density.minPlotsHeightPt + Math.max(0, getSpareHeightPt(density));
+  return {
+    sections: createSections(density, Math.min(MAX_PLOTS_HEIGHT_PT, plotsHeightPt)),
+    deferredSections: density.hasBeats ? [] : beatSections,
+  };
 }

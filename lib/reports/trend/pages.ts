@@ -1,7 +1,7 @@
 import { resolveTimeRange } from '@/lib/trends/periods';
 
 import { paginateSections } from '../layout/pagination';
-import { joinText } from '../layout/text';
+import { joinPhrases } from '../layout/text';
 import { getPageSize } from '../paper';
 import { getContentHeightPt, type ReportLayout } from '../parts/document';
 import { layoutRunningHeader, layoutTitleHeader } from '../parts/headers';
@@ -12,7 +12,7 @@ import { createMeasureChartsSection } from './measureCharts';
 import { createMethodSection } from './method';
 import { CONTENT_WIDTH_PT, type TrendModel } from './model';
 import { createNotesTable } from './notesTable';
-import { createOverviewSections } from './overview';
+import { layoutOverview } from './overview';
 import { createRecordingsTable } from './recordingsTable';
 
 function describePeriod({ filters, createdAt, timeRange, localizer }: TrendModel): string {
@@ -45,19 +45,20 @@ export function layoutTrendReport(model: TrendModel, getDetail: DetailLookup): R
     contentWidthPt: CONTENT_WIDTH_PT,
   };
   const title = model.localizer.t('report.title');
-  const scope = joinText([describePeriod(model), describeFilters(model)]);
+  const scope = joinPhrases([describePeriod(model), describeFilters(model)]);
   const titleHeader = layoutTitleHeader(title, scope, CONTENT_WIDTH_PT);
   const runningHeader = layoutRunningHeader(
     title,
-    joinText([scope, describePerson(model)]),
+    joinPhrases([scope, describePerson(model)]),
     CONTENT_WIDTH_PT,
   );
   const contentHeightPt = getContentHeightPt(model, frame);
   const firstPageHeightPt = contentHeightPt - titleHeader.heightPt;
   const pageHeightPt = contentHeightPt - runningHeader.heightPt;
 
-  const overviewSections = createOverviewSections(model, getDetail, firstPageHeightPt);
+  const overview = layoutOverview(model, getDetail, firstPageHeightPt);
   const detailSections = [
+    ...overview.deferredSections,
     createMeasureChartsSection(model),
     createNotesTable(model),
     createEditsTable(model, getDetail),
@@ -66,8 +67,8 @@ export function layoutTrendReport(model: TrendModel, getDetail: DetailLookup): R
   ];
   // Without charts, page 1 has room for the details.
   const [leadingSections, laterSections] = model.hasTrend
-    ? [overviewSections, detailSections]
-    : [[...overviewSections, ...detailSections], []];
+    ? [overview.sections, detailSections]
+    : [[...overview.sections, ...detailSections], []];
   const pages = [
     ...paginateSections(leadingSections, pageHeightPt, firstPageHeightPt),
     ...paginateSections(laterSections, pageHeightPt),

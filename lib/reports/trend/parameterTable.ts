@@ -8,7 +8,14 @@ import { allocateWidthsPt, getMaxHeightPt } from '../layout/blocks';
 import { markup } from '../layout/markup';
 import type { Row, Section } from '../layout/pagination';
 import { CELL_PADDING_PT, createTableSection, layoutCell, ROW_PADDING_PT } from '../layout/table';
-import { formatHeading, joinText, measureTextPt, styleText, type Text } from '../layout/text';
+import {
+  formatHeading,
+  joinPhrases,
+  measureTextPt,
+  styleText,
+  type Text,
+  type TextStyleName,
+} from '../layout/text';
 import { dependsOnMarkers } from '../parts/parameters';
 import { formatFlaggedValue, keepLeftToRight } from '../parts/phrases';
 
@@ -94,14 +101,18 @@ function writeFootnote(model: TrendModel): Text {
       (['latest', 'lowest', 'highest'] as const).map((role) => getSymbols(model, series, role)),
     )
     .join('');
-  return joinText(
+  return joinPhrases(
     FOOTNOTES.filter(({ symbol }) => usedSymbols.includes(symbol)).map(
       ({ name, symbol }) => `${symbol} ${model.localizer.t(`report.parameters.footnotes.${name}`)}`,
     ),
   );
 }
 
-export function createParameterTable(model: TrendModel, minRowHeightPt: number): Section {
+export function createParameterTable(
+  model: TrendModel,
+  styleName: TextStyleName,
+  minRowHeightPt: number,
+): Section {
   const { t } = model.localizer;
   const names = listColumnNames(model);
   const headings = names.map((name) => t(`report.columns.${name}`));
@@ -114,7 +125,7 @@ export function createParameterTable(model: TrendModel, minRowHeightPt: number):
 
   const rows = model.series.map(({ isPrimary }, rowIndex): Row => {
     const blocks = names.map((name, index) =>
-      layoutCell(rowCells[rowIndex][name], 'compact', widthsPt[index]),
+      layoutCell(rowCells[rowIndex][name], styleName, widthsPt[index]),
     );
     const heightPt = Math.max(minRowHeightPt, getMaxHeightPt(blocks) + ROW_PADDING_PT);
     const cells = blocks.map(

@@ -19,7 +19,7 @@ import {
   ROW_PADDING_PT,
   type TableColumn,
 } from '../layout/table';
-import { formatHeading, joinText, measureTextPt, PHRASE_SEPARATOR } from '../layout/text';
+import { formatHeading, joinPhrases, measureTextPt, PHRASE_SEPARATOR } from '../layout/text';
 import { formatFlaggedValue, formatList } from '../parts/phrases';
 
 type ByRecording<Result> = (recording: RecordingSummary) => Result;
@@ -193,7 +193,7 @@ export function createRecordingsTable(model: TrendModel): Section {
     title: formatHeading(t('report.recordings.title'), t('report.recordings.remark')),
     columns: [date, source, ...values, GUTTER_COLUMN, watchLabel, remarks],
     rows: model.recordings.map(createRow).reverse(),
-    footnote: joinText([
+    footnote: joinPhrases([
       t('report.recordings.formulas'),
       hasFlags && t('report.recordings.arrows'),
       ...missingReasons.footnotes,
