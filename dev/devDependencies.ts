@@ -1,10 +1,20 @@
+import { createCloudServices } from '@/lib/firebase';
 import { createDeviceDependencies } from '@/lib/platform';
+import { createKeyValueStore } from '@/lib/platform/keyValueStore';
 import { openSqlConnection } from '@/lib/platform/sqlConnection';
 import type { AppDependencies } from '@/types/dependencies';
 import Constants from 'expo-constants';
+import {
+  browserLocalPersistence,
+  getReactNativePersistence,
+  inMemoryPersistence,
+  type Persistence,
+} from 'firebase/auth';
 import { Platform } from 'react-native';
 
+import { createEmulatorClients } from './account/emulatorClients';
 import { type CsvEcg, createFakeEcg } from './appleHealth/csvEcg';
+import { type BackendAddress, DEFAULT_PORTS, LOOPBACK_HOST } from './backend/address';
 import { createBrowserStandIns } from './browser';
 import { createSyntheticHistory } from './ecg/syntheticHistory';
 import { getScenario } from './scenarios';
@@ -20,6 +30,11 @@ const IS_BROWSER = Platform.OS === 'web';
 
 /** Set by `prepareDevEnvironment` when `ECG_DIRECTORY` is set. */
 const CSV_RECORDINGS_PATH = process.env.EXPO_PUBLIC_CSV_RECORDINGS_PATH;
+
+const BACKEND_ADDRESS: BackendAddress = {
+  host: process.env.EXPO_PUBLIC_DEV_HOST || LOOPBACK_HOST,
+  ports: DEFAULT_PORTS,
+};
 
 function getScenarioName(): string | undefined {
   const queryValue = IS_BROWSER ? new URLSearchParams(location.search).get('scenario') : null;
@@ -45,6 +60,12 @@ function createMemoryStorage(): Pick<
   };
 }
 
+function getAuthPersistence(usesMemoryStorage: boolean): Persistence {
+  if (usesMemoryStorage) return inMemoryPersistence;
+  if (IS_BROWSER) return browserLocalPersistence;
+  return getReactNativePersistence(createKeyValueStore(NAMESPACE));
+}
+
 /** Scenarios and CSV recordings live in memory, so each reload starts them afresh. */
 export async function createDevDependencies(): Promise<AppDependencies> {
   const scenarioName = getScenarioName();
@@ -54,7 +75,9 @@ export async function createDevDependencies(): Promise<AppDependencies> {
     ...(IS_BROWSER && createBrowserStandIns(NAMESPACE)),
     ...(usesMemoryStorage && createMemoryStorage()),
     healthStore: createFakeHealthStore(await loadHealthRecordings()),
-    cloud: null,
+    cloud: createCloudServices(
+      createEmulatorClients(NAMESPACE, BACKEND_ADDRESS, getAuthPersistence(usesMemoryStorage)),
+    ),
   };
   // A phone remembers the authorization request across launches, as stored data does.
   dependencies.healthStore.wasRequested = !usesMemoryStorage;
