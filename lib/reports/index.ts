@@ -69,7 +69,7 @@ export function renderTrendReport(input: TrendReportInput, context: ReportContex
   );
 }
 
-/** Returns how many pages `renderEcgReport` gives to `recording`. It needs no samples. */
+/** Returns how many pages `renderEcgReport` gives to `recording` when its samples are intact. */
 export function countEcgReportPages(recording: Recording, settings: ReportSettings): number {
   return countRecordingPages(redactSettings(settings), redactNotes(recording, settings.privacy));
 }

@@ -54,6 +54,6 @@ export interface TrendReportInput extends TrendSelection {
 }
 
 export interface EcgReportItem extends RecordingDetail {
-  /** The stored, unfiltered samples. */
-  samplesUv: Float32Array;
+  /** The stored, unfiltered samples, or `null` when they are damaged. */
+  samplesUv: Float32Array | null;
 }

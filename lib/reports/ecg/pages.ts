@@ -108,7 +108,7 @@ function createTrace(item: EcgReportItem): Trace | null {
   const { recording, analysis, samplesUv } = item;
   const { sampleRateHz } = recording;
   const durationS = getPrintedDurationS(recording);
-  if (!sampleRateHz || countStrips(durationS) === 0) return null;
+  if (!samplesUv || !sampleRateHz || countStrips(durationS) === 0) return null;
   const printedUv = isFiltered(item) ? filterEcg({ samplesUv, sampleRateHz }) : samplesUv;
   return { signal: { samplesUv: printedUv, sampleRateHz }, durationS, analysis };
 }
@@ -147,7 +147,7 @@ function layoutRecordingPages(settings: RenderSettings, item: EcgReportItem): Pa
     layoutText(writeRemarks(settings, item), 'compact', CONTENT_WIDTH_PT),
     ...note.inlineBlocks,
   ]);
-  const tracePages = range(countTracePages(item.recording)).map((pageIndex): Page => {
+  const tracePages = range(trace ? countTracePages(item.recording) : 1).map((pageIndex): Page => {
     const isFirstPage = pageIndex === 0;
     const header = layoutHeader(settings, item.recording, isFirstPage);
     const blocks = isFirstPage ? [findings] : [];

@@ -8,7 +8,7 @@ import { joinText, type RichText, translateRichText } from '../layout/text';
 import { describeMarkerChange, getAutomaticValues } from '../parts/edits';
 import { listParameters, type Parameter } from '../parts/parameters';
 import { formatList } from '../parts/phrases';
-import type { RenderSettings } from '../types';
+import type { EcgReportItem, RenderSettings } from '../types';
 import { getParameterValues } from './measurements';
 
 function describeMissingValues(
@@ -59,8 +59,7 @@ function describeEdit(
   });
 }
 
-/** Returns what a reader must know to weigh the values: quality, missing values and edits. */
-export function writeRemarks(settings: RenderSettings, detail: RecordingDetail): RichText {
+function describeAnalysis(settings: RenderSettings, detail: RecordingDetail): RichText {
   const { t } = settings.localizer;
   const { analysis } = detail;
   if (analysis.quality === 'unreadable') {
@@ -75,4 +74,11 @@ export function writeRemarks(settings: RenderSettings, detail: RecordingDetail):
     analysis.edited && describeEdit(settings, detail, parameters),
   ];
   return joinText(sentences, ' ');
+}
+
+/** Returns what a reader must know to weigh the page: quality, missing values and edits. */
+export function writeRemarks(settings: RenderSettings, item: EcgReportItem): RichText {
+  const damage =
+    !item.samplesUv && translateRichText(settings.localizer.t, 'ecgReport.remarks.damaged');
+  return joinText([describeAnalysis(settings, item), damage], ' ');
 }

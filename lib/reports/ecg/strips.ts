@@ -38,6 +38,8 @@ export const PAPER_WIDTH_MM = LEAD_IN_MM + STRIP_DURATION_S * STANDARD_SPEED_MM_
 const MAX_OVERRUN_S = 0.2;
 const MAX_STRIP_HEIGHT_MM = 40;
 const MIN_STRIP_HEIGHT_MM = 20;
+/** How much taller than the median beat a single beat can be. */
+const BEAT_VARIATION_RATIO = 1.1;
 /** Whole units of 0.05 mm (2 ms, 5 µV) keep the path short. */
 const TRACE_UNITS_PER_MM = 20;
 const TRACE_COLUMN_MM = 0.25;
@@ -48,12 +50,34 @@ export function countStrips(durationS: number): number {
   return durationS > 0 ? Math.max(1, Math.ceil((durationS - MAX_OVERRUN_S) / STRIP_DURATION_S)) : 0;
 }
 
-/** Centres the median beat in the strip, on a major line, so that tall and inverted beats fit. */
-function getBaselineOffsetMm({ templateUv }: Analysis, stripHeightMm: number): number {
-  const [minUv = 0, maxUv = 0] = extent(templateUv);
-  const centredMm = (stripHeightMm + ((minUv + maxUv) / 1000) * STANDARD_GAIN_MM_PER_MV) / 2;
-  const snappedMm = Math.round(centredMm / MAJOR_GRID_MM) * MAJOR_GRID_MM;
-  return Math.min(stripHeightMm - MAJOR_GRID_MM, Math.max(STANDARD_GAIN_MM_PER_MV, snappedMm));
+/**
+ * Returns the y of 0 mV in each strip. It centres the median beat, on a major line. A beat that is
+ * taller than a strip moves the outer baselines inward, so that the paper's edge does not cut it.
+ */
+function listBaselinesMm(
+  { templateUv }: Analysis,
+  stripHeightMm: number,
+  rowCount: number,
+): number[] {
+  const [minMm = 0, maxMm = 0] = extent(
+    templateUv,
+    (valueUv) => (valueUv / 1000) * STANDARD_GAIN_MM_PER_MV,
+  );
+  const snappedMm = Math.round((stripHeightMm + minMm + maxMm) / 2 / MAJOR_GRID_MM) * MAJOR_GRID_MM;
+  const offsetMm = Math.min(
+    stripHeightMm - MAJOR_GRID_MM,
+    Math.max(STANDARD_GAIN_MM_PER_MV, snappedMm),
+  );
+  if (rowCount === 1) return [offsetMm];
+  const paperHeightMm = rowCount * stripHeightMm;
+  const firstMm = Math.min(paperHeightMm / 2, Math.max(offsetMm, maxMm * BEAT_VARIATION_RATIO));
+  const lastMm = Math.max(
+    firstMm,
+    paperHeightMm - Math.max(stripHeightMm - offsetMm, -minMm * BEAT_VARIATION_RATIO),
+  );
+  return range(rowCount).map((rowIndex) =>
+    Math.round(firstMm + ((lastMm - firstMm) * rowIndex) / (rowCount - 1)),
+  );
 }
 
 function getXMm({ fromS }: Strip, timeS: number): number {
@@ -116,16 +140,15 @@ export function layoutStrips(
   const heightMm = Math.max(MIN_STRIP_HEIGHT_MM, Math.min(MAX_STRIP_HEIGHT_MM, fittingMm));
   const stripCount = countStrips(trace.durationS);
   const firstIndex = pageIndex * STRIPS_PER_PAGE;
-  const baselineOffsetMm = getBaselineOffsetMm(trace.analysis, heightMm);
-  const strips = range(firstIndex, Math.min(stripCount, firstIndex + STRIPS_PER_PAGE)).map(
-    (stripIndex, rowIndex): Strip => ({
-      fromS: stripIndex * STRIP_DURATION_S,
-      toS: stripIndex === stripCount - 1 ? trace.durationS : (stripIndex + 1) * STRIP_DURATION_S,
-      topMm: rowIndex * heightMm,
-      heightMm,
-      baselineMm: rowIndex * heightMm + baselineOffsetMm,
-    }),
-  );
+  const rowCount = Math.min(STRIPS_PER_PAGE, stripCount - firstIndex);
+  const baselinesMm = listBaselinesMm(trace.analysis, heightMm, rowCount);
+  const strips = range(firstIndex, firstIndex + rowCount).map((stripIndex, rowIndex): Strip => ({
+    fromS: stripIndex * STRIP_DURATION_S,
+    toS: stripIndex === stripCount - 1 ? trace.durationS : (stripIndex + 1) * STRIP_DURATION_S,
+    topMm: rowIndex * heightMm,
+    heightMm,
+    baselineMm: baselinesMm[rowIndex],
+  }));
   const paperHeightMm = strips.length * heightMm;
   return layoutEcgPaper({ widthMm: PAPER_WIDTH_MM, heightMm: paperHeightMm }, () =>
     strips.map((strip) => [

@@ -34,7 +34,8 @@ sup { font-size: 75%; line-height: 0; font-weight: 400; color: ${COLORS.mutedFor
 .nowrap, .figure, .date { white-space: nowrap }
 .remark, .phrase { unicode-bidi: isolate }
 .ltr { direction: ltr }
-.date { display: flex; justify-content: space-between; margin-inline-end: ${CELL_PADDING_PT}pt }
+.date { display: flex; flex-wrap: wrap; column-gap: 2pt; justify-content: space-between;
+  margin-inline-end: ${CELL_PADDING_PT}pt }
 .center { text-align: center }
 .note { width: fit-content; max-width: 100%; white-space: pre-wrap }
 .badge { display: inline-block; width: 9pt; margin-top: 0.75pt; border-radius: 50%; text-align: center;

@@ -33,7 +33,7 @@ export interface RichText {
 
 export type Text = string | RichText;
 
-export const PHRASE_SEPARATOR = ' · ';
+const PHRASE_SEPARATOR = ' · ';
 
 const RIGHT_TO_LEFT_LETTER = /[\u05d0-\u05ea\u0621-\u064a]/;
 

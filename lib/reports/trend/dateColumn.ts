@@ -1,16 +1,22 @@
 import { measureDatePt, type TrendModel } from './model';
 import { markup, type Markup } from '../layout/markup';
 import { CELL_PADDING_PT, type TableColumn } from '../layout/table';
-import { measureTextPt } from '../layout/text';
+import { measureTextPt, TEXT_STYLES } from '../layout/text';
 
-export function createDateColumn(model: TrendModel): TableColumn {
+export interface DateColumn extends TableColumn {
+  textHeightPt: number;
+}
+
+/** Returns a column for the date and the time, side by side or on two lines. */
+export function createDateColumn(model: TrendModel, lineCount: 1 | 2 = 1): DateColumn {
+  const datePt = measureDatePt(model, model.dateStyle, 'cell');
+  const timePt = measureDatePt(model, 'time', 'cell');
   const textWidthPt =
-    measureDatePt(model, model.dateStyle, 'cell') +
-    measureTextPt(' ', 'cell') +
-    measureDatePt(model, 'time', 'cell');
+    lineCount === 1 ? datePt + measureTextPt(' ', 'cell') + timePt : Math.max(datePt, timePt);
   return {
     heading: model.localizer.t('report.columns.date'),
     widthPt: textWidthPt + 2 * CELL_PADDING_PT,
+    textHeightPt: lineCount * TEXT_STYLES.cell.lineHeightPt,
   };
 }
 

@@ -22,7 +22,7 @@ export const PSEUDO_LANGUAGES: Record<string, PseudoLanguage> = {
     isRtl: true,
   },
   hebrew: { locale: 'he', lengthRatio: 1, alphabet: 'אבצדהפגחיזכלמנועקרסטשתםןךץ', isRtl: true },
-  devanagari: { locale: 'hi', lengthRatio: 1.2, alphabet: 'ाबचदेफगहिजकलमनोपखरसतुवशषयझ' },
+  devanagari: { locale: 'hi', lengthRatio: 1.2, alphabet: 'अबचदएफगहइजकलमनटपखरसतउवशषयझ' },
   thai: { locale: 'th', lengthRatio: 1.2, alphabet: 'าบชดเฟกหิจคลมนอพขรสตุวงษยซ', hasSpaces: false },
   japanese: {
     locale: 'ja',
