@@ -25,7 +25,7 @@ export type WithingsLinkStatus = 'connected' | 'expired' | 'revoked';
 
 export type WithingsConnectRequest =
   | { step: 'start'; returnUrl: string }
-  | { step: 'finish'; ticket: string; transferKey: string }
+  | { step: 'finish'; ticket: string; transferKey: string | null }
   | { step: 'claim'; transferKey: string | null };
 
 export type WithingsSyncRequest =
@@ -39,8 +39,8 @@ export type WithingsFailureReason =
 export interface WithingsApi {
   /** Returns the URL of the consent page. The flow ends at `returnUrl` with `ticket` or `error`. */
   startAuthorization(returnUrl: string): Promise<string>;
-  /** Creates the link. `transferKey` is a secret of this phone, for a later `claimLink`. */
-  finishAuthorization(ticket: string, transferKey: string): Promise<void>;
+  /** Creates the link. An anonymous user passes a secret `transferKey` for a later `claimLink`. */
+  finishAuthorization(ticket: string, transferKey: string | null): Promise<void>;
   /**
    * Takes over the link that an anonymous user created with `transferKey`, if one exists, and
    * returns the status of the current user's link.

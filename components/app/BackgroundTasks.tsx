@@ -1,7 +1,10 @@
 import { useLaunchMaintenance } from '@/lib/hooks/useLaunchMaintenance';
+import { useQueuedWithingsSync, useWithingsOwnerUpdate } from '@/lib/hooks/useWithingsTasks';
 
 /** Hosts the hooks that work on every screen. As a leaf, their state renders nothing again. */
 export function BackgroundTasks(): null {
   useLaunchMaintenance();
+  useWithingsOwnerUpdate();
+  useQueuedWithingsSync();
   return null;
 }

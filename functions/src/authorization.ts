@@ -53,7 +53,7 @@ export function recordConsent(state: string, code: string | undefined): Promise<
 export async function finishAuthorization(
   uid: string,
   ticket: string,
-  transferKey: string,
+  transferKey: string | null,
 ): Promise<void> {
   const code = await redeemTicket(uid, ticket);
   await createLink(uid, await exchangeCode(code), transferKey);

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { CallableError } from './errors';
 import { clientSecret } from './parameters';
 
-/** Covers a full page of downloads in which every request times out. */
+/** Covers a full page of slow downloads. */
 const TIMEOUT_SECONDS = 120;
 
 /** Defines a callable function that requires a uid and validates its input against `schema`. */

@@ -21,7 +21,8 @@ export interface Link {
   tokens: Tokens | null;
   /** Epoch ms until which one invocation has the sole right to refresh `tokens`. */
   refreshLeaseExpiresAt: number;
-  transferKeyHash: string;
+  /** Set when an anonymous user created the link. */
+  transferKeyHash: string | null;
   expiresAt: Timestamp;
 }
 

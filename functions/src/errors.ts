@@ -1,7 +1,6 @@
 import type { WithingsFailureReason } from '@/types/withings';
 import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
 
-
 const ERROR_CODES: Record<WithingsFailureReason, FunctionsErrorCode> = {
   linkExpired: 'failed-precondition',
   authorizationInvalid: 'failed-precondition',
@@ -17,6 +16,13 @@ export class CallableError extends HttpsError {
     message: string,
   ) {
     super(ERROR_CODES[reason], message, { reason });
+  }
+}
+
+/** The Withings API timed out or did not answer in its own format. */
+export class NoReplyError extends CallableError {
+  constructor(message: string) {
+    super('unavailable', message);
   }
 }
 

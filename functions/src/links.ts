@@ -5,7 +5,6 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 
-
 import { getAuthorizations, getLinks, type Link } from './collections';
 import { type Grant, revokeAccess } from './withings/oauth';
 
@@ -26,12 +25,16 @@ export async function getLinkStatus(uid: string): Promise<WithingsLinkStatus> {
   return link.tokens ? 'connected' : 'expired';
 }
 
-export async function createLink(uid: string, grant: Grant, transferKey: string): Promise<void> {
+export async function createLink(
+  uid: string,
+  grant: Grant,
+  transferKey: string | null,
+): Promise<void> {
   const replacedLink = await readLink(uid);
   const link: Link = {
     ...grant,
     refreshLeaseExpiresAt: 0,
-    transferKeyHash: hashTransferKey(transferKey),
+    transferKeyHash: transferKey && hashTransferKey(transferKey),
     expiresAt: computeLinkExpiry(),
   };
   await getLinks().doc(uid).set(link);

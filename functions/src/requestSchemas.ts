@@ -1,10 +1,9 @@
 import type { WithingsConnectRequest, WithingsSyncRequest } from '@/types/withings';
 import { z } from 'zod';
 
-
 const MAX_DOWNLOAD_COUNT = 10;
 
-const transferKeySchema = z.hex().length(64);
+const transferKeySchema = z.hex().length(64).nullable();
 
 const headerSchema = z.object({
   externalId: z.string().regex(/^\d{1,20}$/),
@@ -15,7 +14,7 @@ const headerSchema = z.object({
 export const connectSchema: z.ZodType<WithingsConnectRequest> = z.discriminatedUnion('step', [
   z.object({ step: z.literal('start'), returnUrl: z.url().max(255) }),
   z.object({ step: z.literal('finish'), ticket: z.uuid(), transferKey: transferKeySchema }),
-  z.object({ step: z.literal('claim'), transferKey: transferKeySchema.nullable() }),
+  z.object({ step: z.literal('claim'), transferKey: transferKeySchema }),
 ]);
 
 export const syncSchema: z.ZodType<WithingsSyncRequest> = z.discriminatedUnion('step', [

@@ -1,10 +1,12 @@
 import type { WithingsHeader, WithingsHeaderPage, WithingsRecording } from '@/types/withings';
 import { warn } from 'firebase-functions/logger';
 
-
 import { runWithAccessToken } from './accessToken';
-import { hasReason } from './errors';
+import { hasReason, NoReplyError } from './errors';
 import { fetchHeaderPage, fetchRecording } from './withings/heart';
+
+/** More unanswered requests than this in one call mean that Withings is down. */
+const MAX_NO_REPLY_COUNT = 1;
 
 export function listHeaders(uid: string, offset: number | null): Promise<WithingsHeaderPage> {
   return runWithAccessToken(uid, (accessToken) => fetchHeaderPage(accessToken, offset));
@@ -16,12 +18,14 @@ export async function downloadRecordings(
   headers: WithingsHeader[],
 ): Promise<WithingsRecording[]> {
   const recordings: WithingsRecording[] = [];
+  let noReplyCount = 0;
   // Sequential, because all users share a limit of 120 requests a minute.
   for (const header of headers) {
     try {
       recordings.push(await runWithAccessToken(uid, (token) => fetchRecording(token, header)));
     } catch (error) {
-      if (!hasReason(error, 'unavailable')) throw error;
+      if (error instanceof NoReplyError) noReplyCount++;
+      if (!hasReason(error, 'unavailable') || noReplyCount > MAX_NO_REPLY_COUNT) throw error;
       warn(`A recording was omitted. ${error}`);
     }
   }

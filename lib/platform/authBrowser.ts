@@ -3,8 +3,10 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 
 import type { AuthBrowser } from '@/types/device';
 
+export const AUTH_RETURN_PATH = 'withings-callback';
+
 export function createAuthBrowser(): AuthBrowser {
-  const returnUrl = createURL('withings-callback');
+  const returnUrl = createURL(AUTH_RETURN_PATH);
   return {
     returnUrl,
     async openAuthSession(url) {

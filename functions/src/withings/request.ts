@@ -3,8 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { WithingsFailureReason } from '@/types/withings';
 import { z } from 'zod';
 
-
-import { CallableError } from '../errors';
+import { CallableError, NoReplyError } from '../errors';
 import { apiUrl } from '../parameters';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -70,7 +69,7 @@ async function fetchReply(request: WithingsRequest<unknown>): Promise<Reply> {
   } catch (error) {
     // The message of a JSON syntax error quotes the reply, so only the error's name is kept.
     const { name } = error as Error;
-    throw new CallableError('unavailable', `Withings action ${action} failed with ${name}`);
+    throw new NoReplyError(`Withings action ${action} failed with ${name}`);
   }
 }
 

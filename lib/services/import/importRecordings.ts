@@ -5,12 +5,13 @@ import type { ServiceDependencies } from '@/types/dependencies';
 import type { Source } from '@/types/recording';
 
 import { notifyFlaggedRecordings } from '../notifications';
+import { withingsFeed } from '../withings/withingsFeed';
 import { yieldToUi } from '../yieldToUi';
 import type { EcgFeed, ImportTrigger, PendingEcg } from './ecgFeed';
 import { healthStoreFeed } from './healthStoreFeed';
 import { importEcg } from './importEcg';
 
-const FEEDS: EcgFeed[] = [healthStoreFeed];
+const FEEDS: EcgFeed[] = [healthStoreFeed, withingsFeed];
 
 export interface ImportProgress {
   source: Source;

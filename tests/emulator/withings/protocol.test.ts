@@ -73,3 +73,12 @@ test.each([
 
   expect(recordings.map((recording) => recording.externalId)).toEqual([headers[1].externalId]);
 });
+
+test('fails the download when a second request gets no API reply', async () => {
+  const { api, account } = await createConnectedClient();
+  const { headers } = await api.listHeaders(null);
+  const gatewayFault = { operation: 'get', reply: { message: 'Bad Gateway' } };
+  await account.update({ addFaults: [gatewayFault, gatewayFault] });
+
+  await expect(api.downloadRecordings(headers)).rejects.toMatchObject({ reason: 'unavailable' });
+});

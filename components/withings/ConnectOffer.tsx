@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { StepLayout } from '@/components/firstRun/StepLayout';
+import { WithingsIllustration } from '@/components/illustrations/WithingsIllustration';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+
+import { ConnectButton } from './ConnectButton';
+import { PrivacyPoints } from './PrivacyPoints';
+
+interface ConnectOfferProps {
+  isExpired?: boolean;
+  onConnected?: () => void;
+  secondaryAction?: ReactNode;
+}
+
+export function ConnectOffer({
+  isExpired,
+  onConnected,
+  secondaryAction,
+}: ConnectOfferProps): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <StepLayout
+      illustration={<WithingsIllustration />}
+      title={t(isExpired ? 'withings.expired.title' : 'withings.offer.title')}
+      body={t(isExpired ? 'withings.expired.body' : 'withings.offer.body')}
+      actions={
+        <>
+          <ConnectButton
+            label={t(isExpired ? 'withings.reconnect' : 'withings.connect')}
+            onConnected={onConnected}
+          />
+          {secondaryAction}
+        </>
+      }
+    >
+      <PrivacyPoints />
+    </StepLayout>
+  );
+}

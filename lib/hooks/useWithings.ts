@@ -1,0 +1,48 @@
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
+import { connectWithings } from '@/lib/services/withings/connectWithings';
+import { disconnectWithings } from '@/lib/services/withings/disconnectWithings';
+import { getWithingsErrorReason } from '@/lib/services/withings/withingsError';
+import { getWithingsStatus, type WithingsStatus } from '@/lib/services/withings/withingsStatus';
+import { showToast } from '@/lib/stores/toast';
+
+import { queryKeys } from './queryKeys';
+import { useLocalizer } from './useLocalizer';
+import { useServiceMutation, useServiceQuery } from './useService';
+
+export type ConnectFailure = 'denied' | 'offline' | 'failed';
+
+interface ConnectWithings {
+  connect: () => void;
+  isConnecting: boolean;
+  /** `null` also after the user closed the browser, which needs no message. */
+  failure: ConnectFailure | null;
+}
+
+export function useWithingsStatus(): UseQueryResult<WithingsStatus> {
+  return useServiceQuery(queryKeys.sourceLink('withings'), getWithingsStatus);
+}
+
+export function useConnectWithings(onConnected?: () => void): ConnectWithings {
+  const { mutate, isPending, data, error } = useServiceMutation(connectWithings, {
+    onSuccess: (outcome) => {
+      if (outcome === 'connected') onConnected?.();
+    },
+    onError: undefined,
+  });
+
+  function getFailure(): ConnectFailure | null {
+    if (error) return getWithingsErrorReason(error) === 'offline' ? 'offline' : 'failed';
+    return data === 'denied' ? 'denied' : null;
+  }
+
+  return { connect: mutate, isConnecting: isPending, failure: getFailure() };
+}
+
+export function useDisconnectWithings(): UseMutationResult<void, Error, void> {
+  const { t } = useLocalizer();
+  return useServiceMutation(disconnectWithings, {
+    onSuccess: () => showToast({ message: t('withings.disconnected') }),
+    onError: () => showToast({ message: t('withings.disconnectFailed') }),
+  });
+}
