@@ -13,12 +13,16 @@ import { navigateBack } from './navigateBack';
 /** Bars grow less than content does, so that large text leaves room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
+const BUTTON_WIDTH_PT = 44;
+
 interface HeaderProps {
   title: string | ReactElement;
   subtitle?: string;
   /** Defaults to the back button. Pass `null` on a tab screen. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** The leading side matches their width while there is room, which centres the title. */
+  trailingButtonCount?: number;
   className?: string;
 }
 
@@ -40,6 +44,7 @@ export function Header({
   subtitle,
   leading = <BackButton />,
   trailing,
+  trailingButtonCount = 1,
   className,
 }: HeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -49,8 +54,11 @@ export function Header({
       style={{ paddingTop: insets.top }}
     >
       <View className="min-h-[52px] flex-row items-center px-1">
-        <View className="min-w-11 flex-row">{leading}</View>
-        <View className="flex-1 items-center px-1 py-1">
+        <View className="min-w-11 shrink-[1000] flex-row">
+          {leading}
+          <View style={{ width: (trailingButtonCount - 1) * BUTTON_WIDTH_PT }} />
+        </View>
+        <View className="shrink grow items-center px-1 py-1">
           {typeof title === 'string' ? (
             <Text
               role="heading"

@@ -1,8 +1,10 @@
 import { APP_SCENARIOS } from './app';
+import { DETAIL_SCENARIOS } from './detail';
 import type { Scenario } from './scenario';
 
 const SCENARIOS: Record<string, Scenario | undefined> = {
   ...APP_SCENARIOS,
+  ...DETAIL_SCENARIOS,
 };
 
 export function getScenario(name: string): Scenario {

@@ -27,7 +27,7 @@ export interface BeatWindow {
   toMs: number;
 }
 
-const WAVE_MARKERS: [Wave, MarkerName, MarkerName][] = [
+export const WAVE_MARKERS: [Wave, MarkerName, MarkerName][] = [
   ['P', 'pOn', 'pOff'],
   ['QRS', 'qrsOn', 'qrsOff'],
   ['T', 'qrsOff', 'tEnd'],

@@ -1,0 +1,1 @@
+export { HrvTab as default } from '@/components/detail/hrv/HrvTab';

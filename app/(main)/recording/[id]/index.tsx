@@ -1,0 +1,1 @@
+export { SignalTab as default } from '@/components/detail/signal/SignalTab';

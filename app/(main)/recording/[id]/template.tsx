@@ -1,0 +1,1 @@
+export { TemplateTab as default } from '@/components/detail/template/TemplateTab';

@@ -1,0 +1,35 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactElement, ReactNode } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useRecordingSignal } from '@/lib/hooks/useRecordingSignal';
+
+import { useDetail } from '../DetailContext';
+import { SignalViewer } from './SignalViewer';
+
+/** Decrypts the samples, then shows the trace followed by `children`. */
+export function SignalLoader({ children }: { children?: ReactNode }): ReactElement {
+  const { t } = useLocalizer();
+  const { recording, analysis } = useDetail();
+  const signalQuery = useRecordingSignal(recording);
+  const signal = signalQuery.data;
+  if (signal === undefined) return <QueryFallback queries={[signalQuery]} />;
+  if (signal === null) {
+    return (
+      <EmptyState
+        icon={FileX}
+        tone="warning"
+        title={t('detail.signal.damaged.title')}
+        body={t('detail.signal.damaged.body')}
+      />
+    );
+  }
+  return (
+    <>
+      <SignalViewer signal={signal} analysis={analysis} leadLabel={recording.leadLabel} />
+      {children}
+    </>
+  );
+}
