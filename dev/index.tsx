@@ -1,13 +1,16 @@
 import { App } from '@/components/App';
 import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { type ReactElement, use } from 'react';
 
 import { createDevDependencies } from './devDependencies';
 
-const dependenciesPromise = createDevDependencies();
-
-function DevApp(): ReactElement {
-  return <App dependencies={use(dependenciesPromise)} />;
+function startApp(): void {
+  const dependenciesPromise = createDevDependencies();
+  registerRootComponent(function DevApp(): ReactElement {
+    return <App dependencies={use(dependenciesPromise)} />;
+  });
 }
 
-registerRootComponent(DevApp);
+// In the browser, an authorization popup ends on this page. It only hands its URL to the opener.
+if (maybeCompleteAuthSession().type !== 'success') startApp();
