@@ -6,6 +6,7 @@ export type CloudErrorReason =
   | 'invalidEmail'
   | 'emailInUse'
   | 'weakPassword'
+  | 'shortPassword'
   | 'tooManyRequests'
   | 'userDisabled'
   | 'signInRequired'

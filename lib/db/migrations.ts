@@ -118,6 +118,14 @@ const MIGRATIONS = [
     status TEXT NOT NULL,
     lastSyncAt INTEGER
   );
+
+  CREATE TABLE restores (
+    keyId TEXT PRIMARY KEY,
+    lastId TEXT,
+    readCount INTEGER NOT NULL,
+    damagedCount INTEGER NOT NULL,
+    completedAt INTEGER
+  );
   `,
 ];
 

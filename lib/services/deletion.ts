@@ -1,5 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { getEditTime } from '@/lib/backup/merge';
+import { enqueueChange } from '@/lib/backup/queue';
 import { selectDeletedSummaries } from '@/lib/db/recordingSummaries';
 import { replaceWithTombstone, selectDueTombstones } from '@/lib/db/tombstones';
 import type { ServiceDependencies } from '@/types/dependencies';
@@ -13,15 +15,19 @@ export function deleteRecording(
   dependencies: ServiceDependencies,
   recordingId: string,
 ): Promise<void> {
-  return updateRecording(dependencies, recordingId, { deletedAt: dependencies.getNow() });
+  return updateRecording(dependencies, recordingId, ({ undeletedAt }) => ({
+    deletedAt: getEditTime(dependencies.getNow(), undeletedAt),
+  }));
 }
 
 export function undeleteRecording(
   dependencies: ServiceDependencies,
   recordingId: string,
 ): Promise<void> {
-  const undeletedAt = dependencies.getNow();
-  return updateRecording(dependencies, recordingId, { deletedAt: null, undeletedAt });
+  return updateRecording(dependencies, recordingId, ({ deletedAt, undeletedAt }) => ({
+    deletedAt: null,
+    undeletedAt: getEditTime(dependencies.getNow(), deletedAt ?? undeletedAt),
+  }));
 }
 
 export function listDeletedRecordings({
@@ -36,6 +42,7 @@ export function purgeDeletedRecordings(dependencies: ServiceDependencies): Promi
   return dependencies.database.runTransaction(async (sql) => {
     for (const tombstone of await selectDueTombstones(sql, cutoff)) {
       await replaceWithTombstone(sql, tombstone);
+      await enqueueChange(dependencies.keyValueStore, tombstone.id);
     }
   });
 }

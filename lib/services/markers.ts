@@ -1,3 +1,5 @@
+import { getEditTime } from '@/lib/backup/merge';
+import { enqueueChange } from '@/lib/backup/queue';
 import { selectAnalysis, upsertAnalysis } from '@/lib/db/analyses';
 import { areMarkersValid } from '@/lib/ecg';
 import type { Markers } from '@/types/analysis';
@@ -27,8 +29,10 @@ export async function saveMarkers(
         `markers must be in order and inside the beat, got ${JSON.stringify(markers)}`,
       );
     }
-    await upsertAnalysis(sql, applyMarkers(analysis, markers, now));
+    const updatedAt = getEditTime(now, analysis.markersUpdatedAt);
+    await upsertAnalysis(sql, applyMarkers(analysis, markers, updatedAt));
     await evaluateRecordings(sql, { now, recordingId });
+    await enqueueChange(dependencies.keyValueStore, recordingId);
   });
   await notifyFlaggedRecordings(dependencies);
 }

@@ -1,3 +1,4 @@
+import { getEditTime } from '@/lib/backup/merge';
 import type { ServiceDependencies } from '@/types/dependencies';
 
 import { updateRecording } from './updateRecording';
@@ -11,8 +12,8 @@ export async function saveNotes(
   if (notes.length > MAX_NOTES_LENGTH) {
     throw new RangeError(`notes.length must be at most ${MAX_NOTES_LENGTH}, got ${notes.length}`);
   }
-  await updateRecording(dependencies, recordingId, {
+  await updateRecording(dependencies, recordingId, ({ notesUpdatedAt }) => ({
     notes,
-    notesUpdatedAt: dependencies.getNow(),
-  });
+    notesUpdatedAt: getEditTime(dependencies.getNow(), notesUpdatedAt),
+  }));
 }

@@ -1,4 +1,6 @@
-import { selectProfile, upsertProfileEntry } from '@/lib/db/profile';
+import { getEditTime } from '@/lib/backup/merge';
+import { enqueueChange } from '@/lib/backup/queue';
+import { selectProfile, selectProfileEntries, upsertProfileEntry } from '@/lib/db/profile';
 import type { ServiceDependencies } from '@/types/dependencies';
 import type { Profile } from '@/types/profile';
 
@@ -19,12 +21,15 @@ export async function updateProfile(
   const now = dependencies.getNow();
   await dependencies.database.runTransaction(async (sql) => {
     const stored = await selectProfile(sql);
+    const entries = await selectProfileEntries(sql);
     for (const field of PROFILE_FIELDS) {
       const value = changes[field];
       if (value === undefined || value === stored[field]) continue;
-      await upsertProfileEntry(sql, { field, value, updatedAt: now });
+      const previousTime = entries.find((entry) => entry.field === field)?.updatedAt;
+      await upsertProfileEntry(sql, { field, value, updatedAt: getEditTime(now, previousTime) });
     }
     if (changes.qtcFormula) await evaluateRecordings(sql, { now });
+    await enqueueChange(dependencies.keyValueStore, 'profile');
   });
   if (changes.qtcFormula) await notifyFlaggedRecordings(dependencies);
 }

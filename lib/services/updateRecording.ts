@@ -1,3 +1,4 @@
+import { enqueueChange } from '@/lib/backup/queue';
 import { selectRecording, upsertRecording } from '@/lib/db/recordings';
 import type { ServiceDependencies } from '@/types/dependencies';
 import type { Recording } from '@/types/recording';
@@ -7,11 +8,12 @@ type MutableFields = Pick<Recording, 'notes' | 'notesUpdatedAt' | 'deletedAt' | 
 export function updateRecording(
   dependencies: ServiceDependencies,
   recordingId: string,
-  changes: Partial<MutableFields>,
+  getChanges: (recording: Recording) => Partial<MutableFields>,
 ): Promise<void> {
   return dependencies.database.runTransaction(async (sql) => {
     const recording = await selectRecording(sql, recordingId);
     if (!recording) throw new Error(`No recording exists for recordingId=${recordingId}`);
-    await upsertRecording(sql, { ...recording, ...changes });
+    await upsertRecording(sql, { ...recording, ...getChanges(recording) });
+    await enqueueChange(dependencies.keyValueStore, recordingId);
   });
 }

@@ -1,3 +1,4 @@
+import { enqueueChange } from '@/lib/backup/queue';
 import { upsertRecordingDetail } from '@/lib/db/recordingDetails';
 import { selectRecording } from '@/lib/db/recordings';
 import { upsertSealedSamples } from '@/lib/db/samples';
@@ -52,6 +53,7 @@ export async function importEcg(
     await upsertRecordingDetail(sql, detail);
     await upsertSealedSamples(sql, id, sealedSamples);
     await evaluateRecordings(sql, { now, recordingId: id });
+    await enqueueChange(dependencies.keyValueStore, id);
     return id;
   });
 }
