@@ -1,3 +1,4 @@
+import { useAutomaticBackup } from '@/lib/hooks/useBackup';
 import { useLaunchMaintenance } from '@/lib/hooks/useLaunchMaintenance';
 import { useQueuedWithingsSync, useWithingsOwnerUpdate } from '@/lib/hooks/useWithingsTasks';
 
@@ -6,5 +7,6 @@ export function BackgroundTasks(): null {
   useLaunchMaintenance();
   useWithingsOwnerUpdate();
   useQueuedWithingsSync();
+  useAutomaticBackup();
   return null;
 }

@@ -3,6 +3,8 @@ import type { RecordingFilters, Source } from '@/types/recording';
 export const queryKeys = {
   storage: ['storage'],
   preferences: ['preferences'],
+  accountStatus: ['accountStatus'],
+  newRecoveryCode: ['newRecoveryCode'],
   profile: ['profile'],
   thresholds: ['thresholds'],
   alerts: ['alerts'],

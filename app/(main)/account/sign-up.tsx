@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { CredentialsScreen } from '@/components/account/CredentialsScreen';
+
+export default function SignUpRoute(): ReactElement {
+  return <CredentialsScreen mode="signUp" />;
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { queryKeys } from '@/lib/hooks/queryKeys';
+import { useAccountStatus } from '@/lib/hooks/useAccountStatus';
+import { useIsOnline } from '@/lib/hooks/useIsOnline';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useServiceQuery } from '@/lib/hooks/useService';
+import { isSyncDue } from '@/lib/services/account/accountStatus';
+import { getSourceLink } from '@/lib/services/sourceLinks';
+import { useSyncStatus } from '@/lib/stores/syncStatus';
+
+/** Says that a backup or a Withings sync has to wait, for the network or for the user. */
+export function OfflineBanner(): ReactElement | null {
+  const { t } = useLocalizer();
+  const isOnline = useIsOnline();
+  const { data: status } = useAccountStatus();
+  const failureReason = useSyncStatus((syncStatus) => syncStatus.failureReason);
+  const { data: withingsLink } = useServiceQuery(queryKeys.sourceLink('withings'), (dependencies) =>
+    getSourceLink(dependencies, 'withings'),
+  );
+
+  const isActive = status?.state === 'active';
+  const isQueueStuck = isActive && failureReason !== null && isSyncDue(status);
+  const needsNetwork = !isOnline && (isActive || withingsLink?.status === 'connected');
+  const needsUser =
+    status?.state === 'locked' ||
+    status?.state === 'consentRequired' ||
+    failureReason === 'updateRequired';
+
+  if (needsUser && !needsNetwork) {
+    return (
+      <Banner
+        icon={CloudAlert}
+        message={t('account.status.paused')}
+        onPress={() => router.push('/account')}
+      />
+    );
+  }
+  return isQueueStuck || needsNetwork ? (
+    <Banner icon={CloudOff} message={t('common.offline')} />
+  ) : null;
+}
