@@ -1,7 +1,6 @@
 import { extname, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-
 import { LANGUAGES } from '@/lib/i18n/languages';
 import type { Paper } from '@/lib/reports/paper';
 import { EXPORT_FORMATS, type ExportFormat } from '@/lib/services/export/types';

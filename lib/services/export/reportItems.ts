@@ -21,6 +21,6 @@ export async function loadReportItem(
 ): Promise<EcgReportItem> {
   return {
     ...(await requireRecordingDetail(dependencies, recordingId)),
-    samplesUv: (await loadSamples(dependencies, recordingId)) ?? new Float32Array(),
+    samplesUv: await loadSamples(dependencies, recordingId),
   };
 }
