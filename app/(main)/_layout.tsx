@@ -11,6 +11,7 @@ export default function MainLayout(): ReactElement {
     <>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="export" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
       <BackgroundTasks />
     </>

@@ -66,7 +66,9 @@ async function captureState(
     if (message.type() === 'error') console.error(`${state.name}: ${message.text()}`);
   });
   try {
-    await page.goto(`${origin}${state.path ?? '/'}?scenario=${state.scenario}`);
+    const url = new URL(state.path ?? '/', origin);
+    url.searchParams.set('scenario', state.scenario);
+    await page.goto(url.href);
     if (textScale) await page.addStyleTag({ content: createTextScaleCss(textScale) });
     await page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
     await state.reachState?.(page);

@@ -1,4 +1,5 @@
-import type { RecordingFilters, Source } from '@/types/recording';
+import type { ExportRequest } from '@/lib/services/export/types';
+import type { Period, RecordingFilters, Source } from '@/types/recording';
 
 export const queryKeys = {
   storage: ['storage'],
@@ -17,6 +18,8 @@ export const queryKeys = {
   sourceLink: (source: Source) => ['sourceLink', source] as const,
   recordingPages: (filters: RecordingFilters) => ['recordingPages', filters] as const,
   recordingSummaries: (filters: RecordingFilters) => ['recordingSummaries', filters] as const,
+  trend: (period: Period) => ['trend', period] as const,
+  exportPreview: (request: ExportRequest) => ['exportPreview', request] as const,
   recordingCount: (filters: RecordingFilters) => ['recordingCount', filters] as const,
   recordingDetail: (recordingId: string) => ['recordingDetail', recordingId] as const,
   recordingSignal: (recordingId: string) => ['recordingSignal', recordingId] as const,

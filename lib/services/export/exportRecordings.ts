@@ -8,7 +8,7 @@ import { ExportError } from './exportError';
 import { planExport } from './planExport';
 import type { ExportRequest, WriteResult } from './types';
 
-export interface ExportOptions {
+interface RunOptions {
   signal?: AbortSignal;
   /** Receives a ratio that rises from 0 to 1. */
   onProgress?: (completedRatio: number) => void;
@@ -27,7 +27,7 @@ const exportMutex = new Mutex();
 async function writeExport(
   dependencies: ServiceDependencies,
   request: ExportRequest,
-  { signal, onProgress }: ExportOptions,
+  { signal, onProgress }: RunOptions,
 ): Promise<ExportResult> {
   async function reportProgress(completedRatio: number): Promise<void> {
     if (!signal?.aborted) onProgress?.(completedRatio);
@@ -53,7 +53,7 @@ async function writeExport(
 export function exportRecordings(
   dependencies: ServiceDependencies,
   request: ExportRequest,
-  options: ExportOptions = {},
+  options: RunOptions = {},
 ): Promise<ExportResult> {
   const { exportDirectory } = dependencies;
   return exportMutex.runExclusive(async () => {

@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from 'react';
+
+import { SOURCE_ICONS } from '@/components/measures/sourceIcons';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { RadioRow } from '@/components/ui/RadioRow';
+import type { RowContentProps } from '@/components/ui/RowContent';
+import { Sheet } from '@/components/ui/Sheet';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useRecordingPages, useRecordingSummaries } from '@/lib/hooks/useRecordings';
+import { formatDateAndTime } from '@/lib/i18n/datePhrases';
+import type { Localizer } from '@/lib/i18n/localizer';
+import { describeMeasure } from '@/lib/measures/labels';
+import { NO_FILTERS } from '@/lib/trends/periods';
+import type { RecordingSummary } from '@/types/recording';
+
+interface RecordingPickerProps {
+  recordingId: string;
+  onChange: (recordingId: string) => void;
+}
+
+function getRowContent(localizer: Localizer, recording: RecordingSummary): RowContentProps {
+  const { quality, source, startedAt } = recording;
+  const details = [
+    quality !== 'good' && localizer.t(`measures.quality.${quality}`),
+    quality !== 'unreadable' && describeMeasure(localizer, recording, 'QTc'),
+  ];
+  return {
+    icon: SOURCE_ICONS[source],
+    title: formatDateAndTime(localizer, startedAt),
+    subtitle: details.filter(Boolean).join(' · '),
+  };
+}
+
+/** The chosen recording, and a sheet that lists the others, newest first. */
+export function RecordingPicker({ recordingId, onChange }: RecordingPickerProps): ReactElement {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const chosen = useRecordingSummaries({ ...NO_FILTERS, recordingId }).data?.at(0);
+  const pages = useRecordingPages(NO_FILTERS);
+  const title = t('export.picker.title');
+
+  function selectRecording(id: string): void {
+    setIsSheetOpen(false);
+    onChange(id);
+  }
+
+  return (
+    <ListSection>
+      <ListRow
+        {...(chosen ? getRowContent(localizer, chosen) : { title })}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <Sheet title={title} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+        {pages.data ? (
+          <ListSection>
+            {pages.data.map((recording) => (
+              <RadioRow
+                key={recording.id}
+                {...getRowContent(localizer, recording)}
+                isSelected={recording.id === recordingId}
+                onSelect={() => selectRecording(recording.id)}
+              />
+            ))}
+          </ListSection>
+        ) : (
+          <QueryFallback queries={[pages]} />
+        )}
+        {pages.hasNextPage && (
+          <Button
+            variant="link"
+            label={t('export.picker.showOlder')}
+            isBusy={pages.isFetchingNextPage}
+            onPress={pages.fetchNextPage}
+          />
+        )}
+      </Sheet>
+    </ListSection>
+  );
+}

@@ -1,0 +1,106 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
+import Svg, { G, Path, Rect } from 'react-native-svg';
+
+import { ChartText } from '@/components/charts/ChartText';
+import { LeftToRight } from '@/components/ui/Direction';
+import { layoutBeatThumbnail } from '@/lib/charts/beatThumbnail';
+import { buildEcgGridPaths } from '@/lib/charts/ecgGrid';
+import type { Rectangle } from '@/lib/charts/geometry';
+import { LIGHT_COLORS } from '@/lib/theme/colors';
+import { LOGO } from '@/lib/theme/logo';
+import type { Analysis } from '@/types/analysis';
+
+// Paper is white in both themes, so a thumbnail uses the light colours. Lengths are in page units.
+
+export const SHORT_EDGE = 300;
+const LONG_EDGE = 425;
+export const MARGIN = 22;
+
+const GRID_UNITS_PER_MM = 2;
+const SHADOW: ViewStyle = { borderRadius: 3, boxShadow: `0 3px 10px ${LIGHT_COLORS.scrim}26` };
+
+interface PageProps {
+  isLandscape?: boolean;
+  title?: string;
+  children: ReactNode;
+}
+
+export function Page({ isLandscape = false, title, children }: PageProps): ReactElement {
+  const [width, height] = isLandscape ? [LONG_EDGE, SHORT_EDGE] : [SHORT_EDGE, LONG_EDGE];
+  const [widthPt, heightPt] = isLandscape ? [119, 84] : [96, 136];
+  return (
+    <LeftToRight aria-hidden style={SHADOW}>
+      <Svg width={widthPt} height={heightPt} viewBox={`0 0 ${width} ${height}`} fill="none">
+        <Rect width={width} height={height} rx={10} fill={LIGHT_COLORS.card} />
+        {title && (
+          <ChartText x={MARGIN} y={34} fontSize={15} weight="bold" fill={LIGHT_COLORS.foreground}>
+            {title}
+          </ChartText>
+        )}
+        <G transform={`translate(${width - MARGIN - 16} 20) scale(0.5)`}>
+          <Rect width={32} height={32} rx={LOGO.cornerRadius} fill={LIGHT_COLORS.primary} />
+          <Path d={LOGO.tracePath} stroke={LIGHT_COLORS.primaryForeground} strokeWidth={3} />
+        </G>
+        {children}
+      </Svg>
+    </LeftToRight>
+  );
+}
+
+interface TextBarsProps {
+  xs: number[];
+  ys: number[];
+  /** The rows take these in turn. */
+  widths: number[];
+  isStrong?: boolean;
+}
+
+/** A grid of bars that stands for text too small to read. */
+export function TextBars({ xs, ys, widths, isStrong = false }: TextBarsProps): ReactElement {
+  const bars = ys.flatMap((y, row) =>
+    xs.map((x) => `M${x + 2},${y}h${widths[row % widths.length]}`),
+  );
+  return (
+    <Path
+      d={bars.join('')}
+      stroke={LIGHT_COLORS.foreground}
+      strokeOpacity={isStrong ? 0.65 : 0.22}
+      strokeWidth={isStrong ? 4.5 : 3.5}
+      strokeLinecap="round"
+    />
+  );
+}
+
+/** `tracePath` is relative to the top left corner of `frame`. */
+export function EcgPanel({
+  frame,
+  tracePath,
+}: {
+  frame: Rectangle;
+  tracePath: string;
+}): ReactElement {
+  const { x, y, width, height } = frame;
+  const { majorPath } = buildEcgGridPaths({
+    widthMm: width / GRID_UNITS_PER_MM,
+    heightMm: height / GRID_UNITS_PER_MM,
+    unitsPerMm: GRID_UNITS_PER_MM,
+  });
+  return (
+    <G transform={`translate(${x} ${y})`}>
+      <Rect width={width} height={height} fill={LIGHT_COLORS.destructiveTint} fillOpacity={0.5} />
+      <Path d={majorPath} stroke={LIGHT_COLORS.destructive} strokeOpacity={0.18} />
+      <Path
+        d={tracePath}
+        stroke={LIGHT_COLORS.foreground}
+        strokeWidth={1.5}
+        strokeLinejoin="round"
+      />
+    </G>
+  );
+}
+
+export function BeatPanel({ frame, beat }: { frame: Rectangle; beat: Analysis }): ReactElement {
+  const { path } = layoutBeatThumbnail(beat, frame.width, frame.height);
+  return <EcgPanel frame={frame} tracePath={path} />;
+}

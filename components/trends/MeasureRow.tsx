@@ -1,0 +1,70 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+
+import { Quantity } from '@/components/measures/Quantity';
+import { mergeClasses } from '@/components/ui/mergeClasses';
+import { ROW_CLASSES } from '@/components/ui/RowContent';
+import { Text } from '@/components/ui/Text';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { getMeasureLabel } from '@/lib/measures/labels';
+import { MEASURES } from '@/lib/measures/measures';
+import { RANGE_ARROWS } from '@/lib/measures/thresholds';
+import type { Trend } from '@/lib/services/trends';
+import { computeMeasureStatistics } from '@/lib/trends/statistics';
+import type { MeasureKey } from '@/types/measures';
+
+import { listRangeCounts } from './descriptions';
+import { getHeadline } from './measureTrend';
+import { Sparkline } from './Sparkline';
+
+interface MeasureRowProps {
+  trend: Trend;
+  measureKey: MeasureKey;
+  onSelect: (measureKey: MeasureKey) => void;
+}
+
+const SPARKLINE_WIDTH_RATIO = 0.26;
+
+/** Memoized, so that selecting a measure computes the statistics of one new row only. */
+export const MeasureRow = memo(function MeasureRow({
+  trend,
+  measureKey,
+  onSelect,
+}: MeasureRowProps): ReactElement {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const sparklineWidth = useWindowDimensions().width * SPARKLINE_WIDTH_RATIO;
+  const statistics = computeMeasureStatistics(trend.recordings, measureKey);
+  const { value } = getHeadline(statistics);
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onSelect(measureKey)}
+      className={mergeClasses(ROW_CLASSES, 'flex-wrap content-center gap-0 active:bg-muted')}
+    >
+      <View className="max-w-full pe-1">
+        <Text className="font-medium">{getMeasureLabel(t, measureKey, trend.qtcFormula)}</Text>
+        {listRangeCounts(localizer, statistics).map(({ side, text }) => (
+          <Text key={side} className="font-medium text-caption text-destructive">
+            {`${RANGE_ARROWS[side]} ${text}`}
+          </Text>
+        ))}
+        {statistics.median === null && (
+          <Text className="text-caption text-muted-foreground">
+            {t(value === null ? 'measures.notMeasured' : 'trends.statistics.latestNoisy')}
+          </Text>
+        )}
+      </View>
+      <View className="grow flex-row items-center justify-end">
+        <Sparkline
+          readings={statistics.readings}
+          timeRange={trend.timeRange}
+          width={sparklineWidth}
+        />
+        <View className="min-w-[68px] items-end ps-1">
+          <Quantity size="title" value={value} unit={t(MEASURES[measureKey].unitKey)} />
+        </View>
+      </View>
+    </Pressable>
+  );
+});

@@ -1,0 +1,102 @@
+import { sort } from 'd3-array';
+import { selectionAsync } from 'expo-haptics';
+import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
+import { type AccessibilityActionEvent, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+
+import type { Point, Rectangle } from '@/lib/charts/geometry';
+import { layoutTrendChart, type TrendChartLayout } from '@/lib/charts/trendChart';
+import type { TrendPoint } from '@/lib/charts/trendPoints';
+
+import type { MeasureTrend } from './measureTrend';
+import { NOTE_PILL_SIZE } from './NotePill';
+import { ScrubCursor } from './ScrubCursor';
+import { TrendDrawing } from './TrendDrawing';
+import { useScrubGesture } from './useScrubGesture';
+
+export const CHART_HEIGHT = 204;
+
+const VALUE_LABEL_WIDTH = 30;
+const TIME_LABEL_HEIGHT = 20;
+const NO_SELECTION = -1;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface TrendChartProps {
+  trend: MeasureTrend;
+  width: number;
+  /** Read by screen readers. */
+  summary: string;
+  /** The spoken form of the selected point. `null` clears the cursor. */
+  selectionText: string | null;
+  onSelect: (point: TrendPoint) => void;
+}
+
+interface ChartGeometry {
+  plot: Rectangle;
+  layout: TrendChartLayout;
+  /** Oldest first. */
+  points: TrendPoint[];
+  /** The coordinates of `points` alone, because a worklet copies what it captures. */
+  positions: Point[];
+}
+
+function layoutChart(trend: MeasureTrend, width: number): ChartGeometry {
+  const top = trend.notes.length > 0 ? NOTE_PILL_SIZE : 0;
+  const height = CHART_HEIGHT - top - TIME_LABEL_HEIGHT;
+  const plot = { x: 0, y: top, width: width - VALUE_LABEL_WIDTH, height };
+  const layout = layoutTrendChart({ ...trend, plot });
+  const points = sort(layout.points, ({ timestamp }) => timestamp);
+  return { plot, layout, points, positions: points.map(({ x, y }) => ({ x, y })) };
+}
+
+export function TrendChart({
+  trend,
+  width,
+  summary,
+  selectionText,
+  onSelect,
+}: TrendChartProps): ReactElement {
+  const { plot, layout, points, positions } = useMemo(
+    () => layoutChart(trend, width),
+    [trend, width],
+  );
+  const selectedIndex = useSharedValue(NO_SELECTION);
+  const reportSelection = useCallback(
+    (index: number) => {
+      void selectionAsync();
+      onSelect(points[index]);
+    },
+    [points, onSelect],
+  );
+  const gesture = useScrubGesture(positions, selectedIndex, reportSelection);
+
+  useEffect(() => {
+    if (selectionText === null) selectedIndex.set(NO_SELECTION);
+  }, [selectionText, selectedIndex]);
+
+  /** A screen reader starts at the newest point and steps from there. */
+  function stepSelection({ nativeEvent }: AccessibilityActionEvent): void {
+    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
+    const index = selectionText === null ? points.length - 1 : selectedIndex.get() + step;
+    if (index < 0 || index >= points.length) return;
+    selectedIndex.set(index);
+    reportSelection(index);
+  }
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        role="slider"
+        aria-label={summary}
+        aria-valuetext={selectionText ?? undefined}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={stepSelection}
+      >
+        <TrendDrawing layout={layout} plot={plot} width={width} height={CHART_HEIGHT} />
+        <ScrubCursor plot={plot} positions={positions} selectedIndex={selectedIndex} />
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,47 @@
+import { bisector } from 'd3-array';
+
+import type { TrendPoint } from '@/lib/charts/trendPoints';
+import { getEnabledThreshold } from '@/lib/measures/thresholds';
+import type { Trend } from '@/lib/services/trends';
+import { type NumberedNote, numberNotes } from '@/lib/trends/notes';
+import type { Reading } from '@/lib/trends/readings';
+import { computeMeasureStatistics, type MeasureStatistics } from '@/lib/trends/statistics';
+import type { MeasureKey, Threshold } from '@/types/measures';
+
+/** One measure over the period of a `Trend`. */
+export interface MeasureTrend extends Trend, MeasureStatistics {
+  measureKey: MeasureKey;
+  threshold: Threshold | null;
+  notes: NumberedNote[];
+}
+
+export interface Headline {
+  statistic: 'median' | 'latest' | 'latestNoisy';
+  value: number | null;
+}
+
+const readingBisector = bisector(({ recording }: Reading) => recording.startedAt);
+
+export function createMeasureTrend(trend: Trend, measureKey: MeasureKey): MeasureTrend {
+  return {
+    ...trend,
+    ...computeMeasureStatistics(trend.recordings, measureKey),
+    measureKey,
+    threshold: getEnabledThreshold(trend.thresholds, measureKey),
+    notes: numberNotes(trend.recordings),
+  };
+}
+
+/** The median leaves noisy readings out, so a period with only those shows its latest instead. */
+export function getHeadline({ readings, median, latest }: MeasureStatistics): Headline {
+  if (latest && median === null) return { statistic: 'latestNoisy', value: latest.value };
+  return { statistic: readings.length === 1 ? 'latest' : 'median', value: median };
+}
+
+/** The median of a day with one good reading is that reading, so it can open its recording. */
+export function attachReading(point: TrendPoint, readings: Reading[]): TrendPoint {
+  if (point.reading) return point;
+  const reading = readings[readingBisector.center(readings, point.timestamp)];
+  const isSame = reading.recording.startedAt === point.timestamp && reading.value === point.value;
+  return isSame ? { ...point, reading } : point;
+}

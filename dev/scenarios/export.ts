@@ -1,0 +1,42 @@
+import { upsertSealedSamples } from '@/lib/db/samples';
+import { updateProfile } from '@/lib/services/profile';
+
+import type { Scenario } from './scenario';
+import { seedHistory } from './seed';
+
+const failingPrinter = {
+  printPdf: (): Promise<never> => Promise.reject(new Error('Error occurred while saving the PDF')),
+};
+
+export const EXPORT_SCENARIOS: Record<string, Scenario> = {
+  async 'export-empty-profile'(dependencies) {
+    const { services } = await seedHistory(dependencies);
+    await updateProfile(services, { name: null, dateOfBirth: null, sex: null });
+  },
+
+  async 'export-stalled'(dependencies) {
+    await seedHistory(dependencies);
+    dependencies.printer = { printPdf: () => new Promise(() => undefined) };
+  },
+
+  async 'export-failing'(dependencies) {
+    await seedHistory(dependencies);
+    dependencies.printer = failingPrinter;
+  },
+
+  async 'export-disk-full'(dependencies) {
+    await seedHistory(dependencies);
+    dependencies.printer = failingPrinter;
+    dependencies.exportDirectory = {
+      ...dependencies.exportDirectory,
+      getAvailableByteCount: () => 0,
+    };
+  },
+
+  async 'export-damaged'(dependencies) {
+    const { services, recordingIds } = await seedHistory(dependencies);
+    await services.database.runQuery((sql) =>
+      upsertSealedSamples(sql, recordingIds[1], new Uint8Array(64)),
+    );
+  },
+};
