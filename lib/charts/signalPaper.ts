@@ -17,6 +17,8 @@ export interface SignalPaper {
   pointsPerMm: number;
   pointsPerSecond: number;
   pointsPerMv: number;
+  durationS: number;
+  /** Includes the lead-in. */
   width: number;
   height: number;
   baselineY: number;
@@ -30,6 +32,9 @@ export const TILE_WIDTH_PT = 300;
 
 /** The top of the paper, which holds the RR labels. */
 export const RR_LANE_HEIGHT_PT = 30;
+
+/** The paper before the first sample, which holds the calibration pulse. */
+const LEAD_IN_S = 0.4;
 
 const MIN_TRACE_HEIGHT_PT = 180;
 const TRACE_MARGIN_PT = 12;
@@ -83,11 +88,13 @@ export function layoutSignalPaper(
   const beatHeight = (getSpanUv(amplitudeRange) / 1000) * pointsPerMv;
   const traceHeight = Math.max(MIN_TRACE_HEIGHT_PT, Math.ceil(beatHeight + 2 * TRACE_MARGIN_PT));
   const middleMv = (amplitudeRange.minUv + amplitudeRange.maxUv) / 2000;
-  const width = (samplesUv.length / sampleRateHz) * pointsPerSecond;
+  const durationS = samplesUv.length / sampleRateHz;
+  const width = (LEAD_IN_S + durationS) * pointsPerSecond;
   return {
     pointsPerMm,
     pointsPerSecond,
     pointsPerMv,
+    durationS,
     width,
     height: RR_LANE_HEIGHT_PT + traceHeight,
     baselineY: RR_LANE_HEIGHT_PT + traceHeight / 2 + middleMv * pointsPerMv,
@@ -95,13 +102,24 @@ export function layoutSignalPaper(
   };
 }
 
+/** Returns the left edge of a tile, measured from the first sample. */
+export function getTileX(paper: SignalPaper, tileIndex: number): number {
+  return tileIndex * TILE_WIDTH_PT - LEAD_IN_S * paper.pointsPerSecond;
+}
+
+/** Returns the 1 mV, 200 ms pulse that the first tile starts with. */
+export function buildCalibrationPath(paper: SignalPaper): string {
+  const { pointsPerMm, pointsPerMv, baselineY } = paper;
+  const y = Math.max(baselineY, RR_LANE_HEIGHT_PT + pointsPerMv);
+  return `M0,${y}h${2.5 * pointsPerMm}v${-pointsPerMv}h${5 * pointsPerMm}V${y}h${1.5 * pointsPerMm}`;
+}
+
 /** Returns the trace of one tile, with x measured from the tile's left edge. */
 export function buildTilePath(signal: EcgSignal, paper: SignalPaper, tileIndex: number): string {
-  const tileDurationS = TILE_WIDTH_PT / paper.pointsPerSecond;
   return buildTracePath({
     ...signal,
-    fromS: tileIndex * tileDurationS,
-    toS: (tileIndex + 1) * tileDurationS,
+    fromS: getTileX(paper, tileIndex) / paper.pointsPerSecond,
+    toS: getTileX(paper, tileIndex + 1) / paper.pointsPerSecond,
     unitsPerSecond: paper.pointsPerSecond,
     unitsPerMv: paper.pointsPerMv,
     baselineY: paper.baselineY,
@@ -121,9 +139,9 @@ export function buildOverviewPath(
   const unitsPerUv = height / getSpanUv(amplitudeRange);
   return buildTracePath({
     ...signal,
-    fromS: 0,
+    fromS: -LEAD_IN_S,
     toS: durationS,
-    unitsPerSecond: width / durationS,
+    unitsPerSecond: width / (LEAD_IN_S + durationS),
     unitsPerMv: unitsPerUv * 1000,
     baselineY: amplitudeRange.maxUv * unitsPerUv,
     columnWidth: 1,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { INTERVAL_LANES, type IntervalLane } from '@/lib/charts/signalAnnotations';
+import { INTERVAL_LANES, type IntervalLane, LABEL_GAP_PT } from '@/lib/charts/signalAnnotations';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { MISSING_VALUE } from '@/lib/i18n/formatters';
 import { describeMeasure, getMissingValueReason } from '@/lib/measures/labels';
@@ -14,6 +14,12 @@ import { type LabelMetrics, LANES_PADDING_PT, MAX_LABEL_FONT_SCALE } from './use
 interface LaneNamesProps {
   analysis: Analysis;
   metrics: LabelMetrics;
+}
+
+const GUTTER_PT = 16;
+
+function getColumnWidth({ laneNameWidth }: LabelMetrics): number {
+  return Math.ceil(GUTTER_PT + laneNameWidth + LABEL_GAP_PT);
 }
 
 function LaneName({
@@ -32,11 +38,10 @@ function LaneName({
       className="flex-row"
       style={{ height: metrics.laneHeight }}
     >
-      <View className="justify-center bg-card pl-4 pr-1.5">
+      <View className="justify-center" style={{ paddingLeft: GUTTER_PT, minWidth: getColumnWidth(metrics) }}>
         <Text
           maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           className="font-medium text-[12px] text-muted-foreground"
-          style={{ minWidth: metrics.laneNameWidth }}
         >
           {localizer.t(`measures.labels.${lane}`)}
         </Text>
@@ -46,7 +51,7 @@ function LaneName({
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-          className="flex-1 self-center pr-4 text-[12px] text-muted-foreground"
+          className="flex-1 self-center px-2.5 text-[12px] text-muted-foreground"
         >
           {`${MISSING_VALUE}  ${missingReason}`}
         </Text>
@@ -62,6 +67,7 @@ export function LaneNames(props: LaneNamesProps): ReactElement {
       className="pointer-events-none absolute inset-x-0 bottom-0 border-t border-border"
       style={{ paddingVertical: LANES_PADDING_PT }}
     >
+      <View className="absolute inset-y-0 border-r border-border bg-card" style={{ width: getColumnWidth(props.metrics) }} />
       {INTERVAL_LANES.map((lane) => (
         <LaneName key={lane} lane={lane} {...props} />
       ))}

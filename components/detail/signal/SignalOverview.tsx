@@ -76,8 +76,7 @@ function OverviewTrack({
 export function SignalOverview(props: SignalOverviewProps): ReactElement {
   const { t, formatNumber } = useLocalizer();
   const { offsetX, viewportWidth, scrollToCenter } = props.scroll;
-  const { pointsPerSecond, width: paperWidth } = props.paper;
-  const durationS = paperWidth / pointsPerSecond;
+  const { pointsPerSecond, durationS } = props.paper;
 
   const [positionS, setPositionS] = useState(0);
   useAnimatedReaction(

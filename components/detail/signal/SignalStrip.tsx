@@ -47,7 +47,7 @@ export function SignalStrip({ signal, analysis, paper, scroll }: SignalStripProp
   const hasLanes = analysis.quality !== 'unreadable';
   const lanesHeight = INTERVAL_LANES.length * metrics.laneHeight + 2 * LANES_PADDING_PT;
   const height = paper.height + (hasLanes ? lanesHeight : 0);
-  const duration = formatNumber(paper.width / pointsPerSecond);
+  const duration = formatNumber(paper.durationS);
   return (
     <LeftToRight className="-mx-4 border-y border-border bg-card">
       <View accessible role="img" aria-label={t('detail.signal.summary', { duration })}>

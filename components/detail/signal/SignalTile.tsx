@@ -6,7 +6,9 @@ import { Trace } from '@/components/charts/Trace';
 import { WaveShading } from '@/components/charts/WaveShading';
 import { selectAnnotations, type SignalAnnotations } from '@/lib/charts/signalAnnotations';
 import {
+  buildCalibrationPath,
   buildTilePath,
+  getTileX,
   RR_LANE_HEIGHT_PT,
   type SignalPaper,
   TILE_WIDTH_PT,
@@ -38,8 +40,8 @@ export const SignalTile = memo(function SignalTile({
   metrics,
 }: SignalTileProps): ReactElement {
   const colors = useThemeColors();
-  const x = tileIndex * TILE_WIDTH_PT;
-  const width = Math.min(TILE_WIDTH_PT, Math.ceil(paper.width - x));
+  const x = getTileX(paper, tileIndex);
+  const width = Math.min(TILE_WIDTH_PT, Math.ceil(paper.width - tileIndex * TILE_WIDTH_PT));
   const visible = selectAnnotations(annotations, { x, width });
   const paperTransform = `translate(${-x} 0)`;
   return (
@@ -52,6 +54,7 @@ export const SignalTile = memo(function SignalTile({
           height={paper.height - RR_LANE_HEIGHT_PT}
         />
       </G>
+      {tileIndex === 0 && <Trace path={buildCalibrationPath(paper)} color="mutedForeground" strokeWidth={1.2} />}
       <Trace path={buildTilePath(signal, paper, tileIndex)} strokeWidth={1.6} />
       <G transform={paperTransform}>
         {visible.excludedBeats.map((span) => (
