@@ -36,11 +36,17 @@ export function DetailScreen({ detail }: { detail: RecordingDetail }): ReactElem
     },
   });
 
+  function deleteOpenRecording(): void {
+    // Otherwise the guard would ask about the markers of a recording that is gone.
+    markerDraft.setMarkers(detail.analysis.markers);
+    deletion.mutate(recordingId);
+  }
+
   return (
     <DetailContext value={{ ...detail, markerDraft }}>
-      <DetailHeader onDelete={() => deletion.mutate(recordingId)} />
+      <DetailHeader onDelete={deleteOpenRecording} />
       {quality === 'unreadable' ? <UnreadableRecording /> : <DetailTabs />}
-      <UnsavedChangesGuard hasChanges={markerDraft.hasChanges && !deletion.isPending} />
+      <UnsavedChangesGuard hasChanges={markerDraft.hasChanges} />
     </DetailContext>
   );
 }

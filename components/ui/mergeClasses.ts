@@ -4,5 +4,5 @@ import { TEXT_SIZES } from '@/lib/theme/typography';
 
 /** Joins class names. Of two classes for the same property, the later one wins. */
 export const mergeClasses = extendTailwindMerge({
-  override: { classGroups: { 'font-size': [{ text: Object.keys(TEXT_SIZES) }] } },
+  extend: { classGroups: { 'font-size': [{ text: Object.keys(TEXT_SIZES) }] } },
 });

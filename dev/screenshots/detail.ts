@@ -87,7 +87,12 @@ export const DETAIL_STATES: ScreenState[] = [
   }),
 
   createState('notes', 'empty'),
-  createState('notes', 'typing', { async reachState(page) { await page.getByRole('textbox').fill(NOTE); await page.getByText('Saved').waitFor(); } }),
+  createState('notes', 'typing', {
+    async reachState(page) {
+      await page.getByRole('textbox').fill(NOTE);
+      await page.getByText('Saved').waitFor();
+    },
+  }),
   createState('notes', 'failed', {
     scenario: 'detail-read-only',
     async reachState(page) {

@@ -1,7 +1,13 @@
 import { type EcgOptions, generateEcg } from '@/dev/ecg/generateEcg';
 import { filterEcg } from '@/lib/ecg';
 
-import { buildTilePath, computeAmplitudeRange, layoutSignalPaper, RR_LANE_HEIGHT_PT } from './signalPaper';
+import {
+  buildTilePath,
+  computeAmplitudeRange,
+  getStartX,
+  layoutSignalPaper,
+  RR_LANE_HEIGHT_PT,
+} from './signalPaper';
 
 function createSignal(options?: Partial<EcgOptions>) {
   const signal = generateEcg({ sampleRateHz: 500, ...options });
@@ -34,6 +40,12 @@ test.each([1, 2] as const)('holds a 2.5 mV beat below the RR labels at zoom %d',
 
   expect(getY(Math.max(...signal.samplesUv))).toBeGreaterThan(RR_LANE_HEIGHT_PT);
   expect(getY(Math.min(...signal.samplesUv))).toBeLessThan(height);
+});
+
+test('starts at the first included beat when earlier beats are excluded', () => {
+  const beats = { rPeaksIdx: [200, 700, 1200], beatIncluded: [false, false, true] };
+
+  expect(getStartX(layoutPaper(), beats, 500)).toBe(300);
 });
 
 test('breaks the trace at missing samples', () => {

@@ -1,7 +1,8 @@
 import { max, median, min, range } from 'd3-array';
 
-import type { EcgSignal } from '@/types/analysis';
+import type { BeatSeries, EcgSignal } from '@/types/analysis';
 
+import { clampValue } from './clampValue';
 import { STANDARD_GAIN_MM_PER_MV, STANDARD_SPEED_MM_PER_S } from './ecgGrid';
 import { buildTracePath } from './tracePath';
 
@@ -36,6 +37,9 @@ export const RR_LANE_HEIGHT_PT = 30;
 /** The paper before the first sample, which holds the calibration pulse. */
 const LEAD_IN_S = 0.4;
 
+/** A later R peak has its labels outside a narrow screen that shows the start of the paper. */
+const MAX_VISIBLE_PEAK_S = 1;
+
 const MIN_TRACE_HEIGHT_PT = 180;
 const TRACE_MARGIN_PT = 12;
 const COLUMN_WIDTH_PT = 0.5;
@@ -69,7 +73,7 @@ export function computeAmplitudeRange({ samplesUv, sampleRateHz }: EcgSignal): A
   const maxSpanUv = ARTIFACT_AMPLITUDE_RATIO * (median(windows, getSpanUv) ?? 0);
   const beatWindows = windows.filter((extremes) => getSpanUv(extremes) <= maxSpanUv);
   const clampAmplitude = (amplitudeUv = 0): number =>
-    Math.min(MAX_AMPLITUDE_UV, Math.max(MIN_AMPLITUDE_UV, Math.abs(amplitudeUv)));
+    clampValue(Math.abs(amplitudeUv), MIN_AMPLITUDE_UV, MAX_AMPLITUDE_UV);
   return {
     minUv: -clampAmplitude(min(beatWindows, ({ minUv }) => minUv)),
     maxUv: clampAmplitude(max(beatWindows, ({ maxUv }) => maxUv)),
@@ -100,6 +104,16 @@ export function layoutSignalPaper(
     baselineY: RR_LANE_HEIGHT_PT + traceHeight / 2 + middleMv * pointsPerMv,
     tileCount: Math.ceil(width / TILE_WIDTH_PT),
   };
+}
+
+/** Returns the scroll offset that shows the first included beat, past any start-up transient. */
+export function getStartX(
+  { pointsPerSecond }: SignalPaper,
+  { rPeaksIdx, beatIncluded }: Pick<BeatSeries, 'rPeaksIdx' | 'beatIncluded'>,
+  sampleRateHz: number,
+): number {
+  const firstPeakS = (rPeaksIdx.find((_, index) => beatIncluded[index]) ?? 0) / sampleRateHz;
+  return firstPeakS > MAX_VISIBLE_PEAK_S ? (firstPeakS - LEAD_IN_S) * pointsPerSecond : 0;
 }
 
 /** Returns the left edge of a tile, measured from the first sample. */

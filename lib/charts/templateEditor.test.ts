@@ -31,7 +31,9 @@ test('markers 1 ms apart get knobs a finger apart', () => {
 });
 
 test('a small edit does not move the beat', () => {
-  expect(layoutEditor({ tEnd: analysis.markers.tEnd! + 40 }).beatPath).toBe(layoutEditor().beatPath);
+  expect(layoutEditor({ tEnd: analysis.markers.tEnd! + 40 }).beatPath).toBe(
+    layoutEditor().beatPath,
+  );
 });
 
 test('a marker beyond the initial window widens it', () => {

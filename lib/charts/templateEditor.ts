@@ -3,6 +3,7 @@ import { max, mean, min, range } from 'd3-array';
 import { type EditableBeat, getMarkerLimitsMs, MARKER_NAMES } from '@/lib/ecg';
 import type { MarkerName, Markers } from '@/types/analysis';
 
+import { clampValue } from './clampValue';
 import type { EcgGridPaths } from './ecgGrid';
 import { roundCoordinate, type Scale } from './geometry';
 import {
@@ -103,7 +104,7 @@ function buildGridPaths({ getX, getY }: MedianBeatScales, { width, height }: Siz
 export function spreadCenters(centers: number[], itemWidth: number, width: number): number[] {
   function getStartX(group: number[]): number {
     const groupWidth = group.length * itemWidth;
-    return Math.max(0, Math.min(width - groupWidth, (mean(group) ?? 0) - groupWidth / 2));
+    return clampValue((mean(group) ?? 0) - groupWidth / 2, 0, width - groupWidth);
   }
   function overlapsGroup(previous: number[] | undefined, group: number[]): boolean {
     return !!previous && getStartX(previous) + previous.length * itemWidth > getStartX(group);

@@ -8,13 +8,17 @@ import { pressButton } from '../support/renderApp';
 async function openTemplate(options?: Parameters<typeof openRecording>[0]) {
   const opened = await openRecording(options);
   await selectTab('Template');
-  return { ...opened, getStoredAnalysis: () => getAnalysis(opened.dependencies, opened.recordingId) };
+  return {
+    ...opened,
+    getStoredAnalysis: () => getAnalysis(opened.dependencies, opened.recordingId),
+  };
 }
 
 async function saveWiderQrs() {
   const opened = await openTemplate();
   await dragMarker(opened.analysis, 'qrsOff', 10);
   await pressButton('Save');
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
   return opened;
 }
 

@@ -9,7 +9,12 @@ import { useNoteDrafts } from '@/lib/stores/noteDrafts';
 import { NO_FILTERS } from '@/lib/trends/periods';
 
 import { createEcgFixture } from '../support/dependencies';
-import { importRecording, listSignalLabels, openRecording, selectTab } from '../support/detailScreen';
+import {
+  importRecording,
+  listSignalLabels,
+  openRecording,
+  selectTab,
+} from '../support/detailScreen';
 import { injectWriteFailure } from '../support/faultInjection';
 import { pressButton, renderApp, waitForIdle } from '../support/renderApp';
 
@@ -20,13 +25,16 @@ describe('the recording', () => {
     expect(screen.getByText('Apple Watch label: Atrial Fibrillation')).toBeOnTheScreen();
   });
 
-  test.each(['Signal', 'Template', 'HRV', 'Notes'])('carries the disclaimer on %s', async (name) => {
-    await openRecording();
+  test.each(['Signal', 'Template', 'HRV', 'Notes'])(
+    'carries the disclaimer on %s',
+    async (name) => {
+      await openRecording();
 
-    await selectTab(name);
+      await selectTab(name);
 
-    expect(screen.getByText(/^Not a substitute for professional/)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(/^Not a substitute for professional/)).toBeOnTheScreen();
+    },
+  );
 
   test('says what to do at a QTc of 500 ms or more', async () => {
     await openRecording({ hrBpm: 60, qtMs: 530 });

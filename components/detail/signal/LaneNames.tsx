@@ -38,7 +38,10 @@ function LaneName({
       className="flex-row"
       style={{ height: metrics.laneHeight }}
     >
-      <View className="justify-center" style={{ paddingLeft: GUTTER_PT, minWidth: getColumnWidth(metrics) }}>
+      <View
+        className="justify-center"
+        style={{ paddingLeft: GUTTER_PT, minWidth: getColumnWidth(metrics) }}
+      >
         <Text
           maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           className="font-medium text-[12px] text-muted-foreground"
@@ -67,7 +70,10 @@ export function LaneNames(props: LaneNamesProps): ReactElement {
       className="pointer-events-none absolute inset-x-0 bottom-0 border-t border-border"
       style={{ paddingVertical: LANES_PADDING_PT }}
     >
-      <View className="absolute inset-y-0 border-r border-border bg-card" style={{ width: getColumnWidth(props.metrics) }} />
+      <View
+        className="absolute inset-y-0 border-r border-border bg-card"
+        style={{ width: getColumnWidth(props.metrics) }}
+      />
       {INTERVAL_LANES.map((lane) => (
         <LaneName key={lane} lane={lane} {...props} />
       ))}

@@ -54,7 +54,9 @@ export const SignalTile = memo(function SignalTile({
           height={paper.height - RR_LANE_HEIGHT_PT}
         />
       </G>
-      {tileIndex === 0 && <Trace path={buildCalibrationPath(paper)} color="mutedForeground" strokeWidth={1.2} />}
+      {tileIndex === 0 && (
+        <Trace path={buildCalibrationPath(paper)} color="mutedForeground" strokeWidth={1.2} />
+      )}
       <Trace path={buildTilePath(signal, paper, tileIndex)} strokeWidth={1.6} />
       <G transform={paperTransform}>
         {visible.excludedBeats.map((span) => (

@@ -5,6 +5,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import {
   computeAmplitudeRange,
+  getStartX,
   layoutSignalPaper,
   type SignalZoom,
 } from '@/lib/charts/signalPaper';
@@ -35,7 +36,7 @@ export const SignalViewer = memo(function SignalViewer({
     () => layoutSignalPaper(signal, amplitudeRange, zoom),
     [signal, amplitudeRange, zoom],
   );
-  const scroll = useSignalScroll(paper.width);
+  const scroll = useSignalScroll(paper.width, getStartX(paper, analysis, signal.sampleRateHz));
 
   function changeZoom(nextZoom: SignalZoom): void {
     scroll.scaleOffset(nextZoom / zoom);

@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { type FlatList, useWindowDimensions } from 'react-native';
 import {
   type AnimatedRef,
-  clamp,
   scrollTo,
   type SharedValue,
   useAnimatedRef,
   useSharedValue,
 } from 'react-native-reanimated';
+
+import { clampValue } from '@/lib/charts/clampValue';
 
 /** Lengths are in points of paper. */
 export interface SignalScroll {
@@ -24,14 +25,16 @@ export interface SignalScroll {
 
 function getOffsetX(centerX: number, paperWidth: number, viewportWidth: number): number {
   'worklet';
-  return clamp(centerX - viewportWidth / 2, 0, Math.max(0, paperWidth - viewportWidth));
+  return clampValue(centerX - viewportWidth / 2, 0, paperWidth - viewportWidth);
 }
 
-export function useSignalScroll(paperWidth: number): SignalScroll {
+export function useSignalScroll(paperWidth: number, startX: number): SignalScroll {
   const viewportWidth = useWindowDimensions().width;
   const listRef = useAnimatedRef<FlatList<number>>();
-  const offsetX = useSharedValue(0);
-  const [initialOffsetX, setInitialOffsetX] = useState(0);
+  const [initialOffsetX, setInitialOffsetX] = useState(
+    clampValue(startX, 0, paperWidth - viewportWidth),
+  );
+  const offsetX = useSharedValue(initialOffsetX);
 
   function scrollToCenter(centerX: number): void {
     'worklet';

@@ -1,8 +1,9 @@
 import { selectionAsync } from 'expo-haptics';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { clamp, type SharedValue, withTiming } from 'react-native-reanimated';
+import { type SharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clampValue } from '@/lib/charts/clampValue';
 import type { MarkerHandle, TemplateEditorLayout } from '@/lib/charts/templateEditor';
 
 import type { MarkerActions } from './useMarkerEditor';
@@ -38,7 +39,7 @@ export function createMarkerGesture({
 
   function getTimeMs(translationX: number): number {
     'worklet';
-    return startMs + Math.round(clamp(translationX, -startX, width - startX) / pointsPerMs);
+    return startMs + Math.round(clampValue(translationX, -startX, width - startX) / pointsPerMs);
   }
 
   function getLineX(timeMs: number): number {
@@ -56,7 +57,7 @@ export function createMarkerGesture({
       const timeMs = getTimeMs(translationX);
       if (timeMs === previousMs) return;
       lineX.set(getLineX(timeMs));
-      scheduleOnRN(previewMarkers, { [name]: clamp(timeMs, minMs, maxMs) });
+      scheduleOnRN(previewMarkers, { [name]: clampValue(timeMs, minMs, maxMs) });
       if (Math.floor(timeMs / HAPTIC_INTERVAL_MS) !== Math.floor(previousMs / HAPTIC_INTERVAL_MS)) {
         scheduleOnRN(playHapticTick);
       }
