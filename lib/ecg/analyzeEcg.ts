@@ -1,68 +1,54 @@
-import { range, sum } from 'd3-array';
+import type { EcgResult, EcgSignal, UnreadableReason } from '@/types/analysis';
 
-import type { EcgResult, EcgSignal } from '@/types/analysis';
-
-import { delineate } from './delineate';
-import { filterEcg } from './filter';
+import { buildBeatSeries, computeMedianRrMs } from './beatSeries';
+import { delineateTemplate } from './delineation/delineateTemplate';
+import { applyBandPass } from './filter';
+import { fillGaps } from './gaps';
 import { computeHrv } from './hrv';
 import { computeIntervals } from './intervals';
+import { detectQrsComplexes } from './qrsDetection';
+import { hasEnoughBeats, rateQuality } from './quality';
+import { ANALYSIS_RATE_HZ, resampleEcg } from './resample';
 import { ANALYSIS_VERSION, createUnreadableResult } from './result';
-import { detectRPeaks } from './rPeaks';
-import { computeMedian } from './statistics';
+import { locateRPeaks } from './rPeaks';
+import { buildTemplate } from './template';
 
-const TEMPLATE_START_MS = -440;
-const TEMPLATE_END_MS = 760;
+const MIN_SAMPLE_RATE_HZ = 100;
+const MAX_SAMPLE_RATE_HZ = 2000;
+const MAX_DURATION_S = 600;
+const MS_PER_MINUTE = 60_000;
+
+function findExceededLimit({ samplesUv, sampleRateHz }: EcgSignal): UnreadableReason | null {
+  const isRateSupported = sampleRateHz >= MIN_SAMPLE_RATE_HZ && sampleRateHz <= MAX_SAMPLE_RATE_HZ;
+  if (!isRateSupported) return 'sampleRateOutOfRange';
+  return samplesUv.length > Math.ceil(MAX_DURATION_S * sampleRateHz) ? 'tooLong' : null;
+}
 
 /** Measures one single-lead recording. It never throws, and the result holds no NaN. */
-export function analyzeEcg(signal: EcgSignal): EcgResult {
-  const { samplesUv, sampleRateHz } = signal;
-  const durationS = samplesUv.length / sampleRateHz;
-  if (!(sampleRateHz >= 100 && sampleRateHz <= 2000))
-    return createUnreadableResult('sampleRateOutOfRange');
-  if (durationS > 600) return createUnreadableResult('tooLong');
+export function analyzeEcg(rawSignal: EcgSignal): EcgResult {
+  const exceededLimit = findExceededLimit(rawSignal);
+  if (exceededLimit) return createUnreadableResult(exceededLimit);
 
-  const filteredUv = filterEcg(signal).map((value) => value || 0);
-  const rPeaksIdx = detectRPeaks(filteredUv, sampleRateHz);
-  const rrMs = rPeaksIdx
-    .slice(1)
-    .map((peak, index) =>
-      samplesUv.subarray(rPeaksIdx[index], peak).includes(NaN)
-        ? null
-        : ((peak - rPeaksIdx[index]) * 1000) / sampleRateHz,
-    );
-  const medianRrMs = computeMedian(rrMs.filter((intervalMs) => intervalMs !== null));
-  const getUv = (peak: number, timeMs: number): number =>
-    filteredUv[peak + Math.round((timeMs * sampleRateHz) / 1000)] ?? 0;
-  const polarityAgreement = Math.abs(sum(rPeaksIdx, (peak) => Math.sign(filteredUv[peak])));
-  if (!medianRrMs || polarityAgreement < Math.max(8, rPeaksIdx.length / 3))
-    return createUnreadableResult('tooFewBeats');
+  const { signal, gaps } = fillGaps(rawSignal);
+  const filteredUv = applyBandPass(resampleEcg(signal), ANALYSIS_RATE_HZ);
+  const peaks = locateRPeaks(filteredUv, detectQrsComplexes(filteredUv));
+  const beats = buildBeatSeries(peaks, gaps, signal.sampleRateHz);
+  const medianRrMs = computeMedianRrMs(beats.rrMs);
+  if (medianRrMs === null || !hasEnoughBeats(peaks)) return createUnreadableResult('tooFewBeats');
 
-  const beatIncluded = rPeaksIdx.map(
-    (_, index) => Math.abs((rrMs[index - 1] ?? medianRrMs) / medianRrMs - 1) <= 0.2,
-  );
-  const medianUv = range(TEMPLATE_START_MS, TEMPLATE_END_MS + 1, 4).map((timeMs) =>
-    computeMedian(rPeaksIdx.map((peak) => getUv(peak, timeMs))),
-  );
-  const templateUv = medianUv.map((value) => Math.round(value - medianUv[94]));
-  const markers = delineate(templateUv, TEMPLATE_START_MS, medianRrMs);
-  const beats = { rPeaksIdx, beatIncluded, rrMs };
+  const template = buildTemplate(filteredUv, peaks, beats, medianRrMs);
+  if (!template) return createUnreadableResult('tooFewBeats');
+  const delineation = delineateTemplate(template, medianRrMs);
+
   return {
     version: ANALYSIS_VERSION,
-    quality: sum(beatIncluded, Number) < 0.7 * rPeaksIdx.length ? 'noisy' : 'good',
+    quality: rateQuality(beats),
     unreadableReason: null,
     ...beats,
     medianRrMs,
-    hrBpm: 60000 / medianRrMs,
-    templateUv,
-    templateStartMs: TEMPLATE_START_MS,
-    templateSampleRateHz: 250,
-    markers,
-    missingWaveReasons: {
-      p: markers.pOn === null ? 'notFound' : null,
-      qrs: null,
-      t: markers.tEnd === null ? 'flat' : null,
-    },
-    ...computeIntervals(markers),
-    hrv: computeHrv(beats, sampleRateHz, durationS),
+    hrBpm: MS_PER_MINUTE / medianRrMs,
+    ...delineation,
+    ...computeIntervals(delineation.markers),
+    hrv: computeHrv(beats, signal.sampleRateHz, signal.samplesUv.length),
   };
 }

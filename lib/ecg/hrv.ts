@@ -2,16 +2,13 @@ import { deviation, range, sum } from 'd3-array';
 
 import type { BeatSeries, HistogramBin, Hrv } from '@/types/analysis';
 
-import {
-  computeHrvSpectrum,
-  HF_BAND,
-  integrateBandMs2,
-  LF_BAND,
-  MIN_LF_DURATION_S,
-} from './hrvSpectrum';
-import { listNnIntervalsMs } from './nnIntervals';
+import { listNnIntervalsMs } from './beatSeries';
+import { computeBandPowers } from './hrvSpectrum';
 
 export const HISTOGRAM_BIN_WIDTH_MS = 8;
+const NN50_THRESHOLD_MS = 50;
+/** A standard deviation needs two values. */
+const MIN_POINCARE_POINT_COUNT = 2;
 
 export interface PoincarePoint {
   nnMs: number;
@@ -27,6 +24,7 @@ export function listPoincarePoints(beats: BeatSeries): PoincarePoint[] {
   });
 }
 
+/** Returns every bin from the shortest interval to the longest, empty ones included. */
 function computeHistogramBins(nnMs: number[]): HistogramBin[] {
   const binIndices = nnMs.map((intervalMs) => Math.floor(intervalMs / HISTOGRAM_BIN_WIDTH_MS));
   const firstBinIndex = Math.min(...binIndices);
@@ -38,22 +36,29 @@ function computeHistogramBins(nnMs: number[]): HistogramBin[] {
   return bins;
 }
 
-export function computeHrv(beats: BeatSeries, sampleRateHz: number, durationS: number): Hrv | null {
+/**
+ * Computes HRV from the NN intervals, with pNN50 as a share of all of them. Successive differences
+ * come only from adjacent intervals, so an excluded beat cannot inflate them.
+ */
+export function computeHrv(
+  beats: BeatSeries,
+  sampleRateHz: number,
+  sampleCount: number,
+): Hrv | null {
   const points = listPoincarePoints(beats);
-  if (points.length < 2) return null;
+  if (points.length < MIN_POINCARE_POINT_COUNT) return null;
+
   const nnMs = listNnIntervalsMs(beats).filter((intervalMs) => intervalMs !== null);
   const differencesMs = points.map((point) => point.nextNnMs - point.nnMs);
-  const spectrum = computeHrvSpectrum(beats, sampleRateHz);
-  const lfMs2 = durationS >= MIN_LF_DURATION_S ? integrateBandMs2(spectrum, LF_BAND) : null;
-  const hfMs2 = integrateBandMs2(spectrum, HF_BAND);
+  const nn50Count = differencesMs.filter(
+    (differenceMs) => Math.abs(differenceMs) > NN50_THRESHOLD_MS,
+  ).length;
   return {
     meanNnMs: sum(nnMs) / nnMs.length,
     sdnnMs: deviation(nnMs) ?? 0,
-    rmssdMs: Math.sqrt(sum(differencesMs, (value) => value * value) / points.length),
-    pnn50Pct: (100 * differencesMs.filter((value) => Math.abs(value) > 50).length) / points.length,
-    lfMs2,
-    hfMs2,
-    lfHf: lfMs2 !== null && hfMs2 > 0 ? lfMs2 / hfMs2 : null,
+    rmssdMs: Math.sqrt(sum(differencesMs, (differenceMs) => differenceMs ** 2) / points.length),
+    pnn50Pct: (100 * nn50Count) / nnMs.length,
+    ...computeBandPowers(beats, sampleRateHz, sampleCount),
     sd1Ms: (deviation(differencesMs) ?? 0) / Math.SQRT2,
     sd2Ms: (deviation(points, (point) => point.nnMs + point.nextNnMs) ?? 0) / Math.SQRT2,
     histogramBins: computeHistogramBins(nnMs),

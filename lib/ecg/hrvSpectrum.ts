@@ -1,6 +1,9 @@
-import type { BeatSeries } from '@/types/analysis';
+import { pairs, sum } from 'd3-array';
 
-import { listNnIntervalsMs } from './nnIntervals';
+import type { BeatSeries, Hrv } from '@/types/analysis';
+
+import { listNnIntervalsMs } from './beatSeries';
+import { computeLombScargle, type TimedValue } from './lombScargle';
 
 export interface FrequencyBand {
   fromHz: number;
@@ -17,34 +20,85 @@ export const HF_BAND: FrequencyBand = { fromHz: 0.15, toHz: 0.4 };
 /** A shorter recording holds too few LF cycles, so it has no `lfMs2` and no `lfHf`. */
 export const MIN_LF_DURATION_S = 60;
 
-const STEP_HZ = 0.002;
+/** A band needs this much time in NN intervals, in cycles of its lowest frequency. */
+const MIN_CYCLE_COUNT = 1;
+/** Grid points per 1 / duration, which is the width of a spectral peak. */
+const INTEGRATION_OVERSAMPLING = 2;
+const MAX_CHART_STEP_HZ = 0.002;
 
-/** Returns the Lomb–Scargle power density of the NN intervals from 0.04 to 0.40 Hz. */
-export function computeHrvSpectrum(beats: BeatSeries, sampleRateHz: number): SpectrumPoint[] {
-  const series = listNnIntervalsMs(beats).flatMap((nnMs, index) =>
-    nnMs === null ? [] : [{ nnMs, timeS: beats.rPeaksIdx[index + 1] / sampleRateHz }],
-  );
-  if (series.length < 3) return [];
-  const meanMs = series.reduce((sum, { nnMs }) => sum + nnMs, 0) / series.length;
-  return Array.from({ length: 181 }, (_, index) => {
-    const frequencyHz = (20 + index) / 500;
-    let [yc, ys, cc, cs] = [0, 0, 0, 0];
-    for (const { nnMs, timeS } of series) {
-      const cosine = Math.cos(2 * Math.PI * frequencyHz * timeS);
-      const sine = Math.sin(2 * Math.PI * frequencyHz * timeS);
-      yc += (nnMs - meanMs) * cosine;
-      ys += (nnMs - meanMs) * sine;
-      cc += cosine * cosine;
-      cs += cosine * sine;
-    }
-    const ss = series.length - cc;
-    const power = (ss * yc * yc - 2 * cs * yc * ys + cc * ys * ys) / (cc * ss - cs * cs + 1e-9);
-    return { frequencyHz, powerMs2PerHz: (power * meanMs) / 1000 };
-  });
+interface Tachogram {
+  /** Each NN interval minus the mean, in ms, at the time of the beat that ends it. */
+  series: TimedValue[];
+  totalNnS: number;
 }
 
-export function integrateBandMs2(spectrum: SpectrumPoint[], band: FrequencyBand): number {
-  return spectrum
-    .filter(({ frequencyHz }) => frequencyHz >= band.fromHz && frequencyHz < band.toHz)
-    .reduce((sum, { powerMs2PerHz }) => sum + powerMs2PerHz * STEP_HZ, 0);
+function buildTachogram(beats: BeatSeries, sampleRateHz: number): Tachogram {
+  const series: TimedValue[] = [];
+  listNnIntervalsMs(beats).forEach((nnMs, index) => {
+    if (nnMs !== null)
+      series.push({ timeS: beats.rPeaksIdx[index + 1] / sampleRateHz, value: nnMs });
+  });
+  const totalNnMs = sum(series, ({ value }) => value);
+  for (const point of series) point.value -= totalNnMs / series.length;
+  return { series, totalNnS: totalNnMs / 1000 };
+}
+
+function canResolveBand({ totalNnS }: Tachogram, band: FrequencyBand): boolean {
+  return totalNnS * band.fromHz >= MIN_CYCLE_COUNT;
+}
+
+/** Scales the periodogram to a density in which a sinusoid of amplitude A ms integrates to A²/2. */
+function computeDensity(
+  { series, totalNnS }: Tachogram,
+  { fromHz, toHz }: FrequencyBand,
+  maxStepHz = Infinity,
+): SpectrumPoint[] {
+  const durationS = series[series.length - 1].timeS - series[0].timeS;
+  const stepsPerHz = Math.max(INTEGRATION_OVERSAMPLING * durationS, 1 / maxStepHz);
+  const stepCount = Math.floor((toHz - fromHz) * stepsPerHz) + 1;
+  const stepHz = (toHz - fromHz) / stepCount;
+  return computeLombScargle(series, fromHz, stepHz, stepCount + 1).map((power, index) => ({
+    frequencyHz: Math.min(toHz, fromHz + index * stepHz),
+    powerMs2PerHz: (2 * power * totalNnS) / series.length,
+  }));
+}
+
+/** Integrates the density by the trapezoidal rule. */
+function computeBandPowerMs2(tachogram: Tachogram, band: FrequencyBand): number | null {
+  if (!canResolveBand(tachogram, band)) return null;
+  const areasMs2 = pairs(
+    computeDensity(tachogram, band),
+    (left, right) =>
+      ((left.powerMs2PerHz + right.powerMs2PerHz) / 2) * (right.frequencyHz - left.frequencyHz),
+  );
+  return sum(areasMs2);
+}
+
+/**
+ * Computes LF and HF from the Lomb–Scargle periodogram. Unlike an FFT it needs no resampling, so an
+ * excluded beat leaves a hole and no interpolated interval.
+ */
+export function computeBandPowers(
+  beats: BeatSeries,
+  sampleRateHz: number,
+  sampleCount: number,
+): Pick<Hrv, 'lfMs2' | 'hfMs2' | 'lfHf'> {
+  const tachogram = buildTachogram(beats, sampleRateHz);
+  const isLongEnoughForLf = sampleCount >= Math.floor(MIN_LF_DURATION_S * sampleRateHz);
+  const lfMs2 = isLongEnoughForLf ? computeBandPowerMs2(tachogram, LF_BAND) : null;
+  const hfMs2 = computeBandPowerMs2(tachogram, HF_BAND);
+  return { lfMs2, hfMs2, lfHf: lfMs2 !== null && hfMs2 ? lfMs2 / hfMs2 : null };
+}
+
+/**
+ * Returns the power density over both bands, for a chart, with a point at each band edge. It is
+ * empty when there are too few NN intervals.
+ */
+export function computeHrvSpectrum(beats: BeatSeries, sampleRateHz: number): SpectrumPoint[] {
+  const tachogram = buildTachogram(beats, sampleRateHz);
+  if (!canResolveBand(tachogram, HF_BAND)) return [];
+  return [
+    ...computeDensity(tachogram, LF_BAND, MAX_CHART_STEP_HZ).slice(0, -1),
+    ...computeDensity(tachogram, HF_BAND, MAX_CHART_STEP_HZ),
+  ];
 }

@@ -1,12 +1,13 @@
 import type { EcgResult, UnreadableReason } from '@/types/analysis';
 
+import { createEmptyDelineation } from './delineation/delineateTemplate';
 import { computeIntervals } from './intervals';
 
 /** Raise this whenever a change can alter a result: stored recordings are then recomputed. */
 export const ANALYSIS_VERSION = 1;
 
 export function createUnreadableResult(reason: UnreadableReason): EcgResult {
-  const markers = { pOn: null, pOff: null, qrsOn: null, qrsOff: null, tEnd: null };
+  const delineation = createEmptyDelineation([]);
   return {
     version: ANALYSIS_VERSION,
     quality: 'unreadable',
@@ -16,12 +17,8 @@ export function createUnreadableResult(reason: UnreadableReason): EcgResult {
     rrMs: [],
     medianRrMs: null,
     hrBpm: null,
-    templateUv: [],
-    templateStartMs: 0,
-    templateSampleRateHz: 250,
-    markers,
-    missingWaveReasons: { p: 'noQrs', qrs: 'notFound', t: 'noQrs' },
-    ...computeIntervals(markers),
+    ...delineation,
+    ...computeIntervals(delineation.markers),
     hrv: null,
   };
 }

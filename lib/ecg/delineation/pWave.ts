@@ -1,0 +1,99 @@
+import type { MissingWaveReasons } from '@/types/analysis';
+
+import { SAMPLE_PERIOD_MS, toSampleCount } from '../resample';
+import { computeMedian, findMaxIndex, interpolateExtremumIndex } from '../statistics';
+import type { Template } from '../template';
+import { computeLocalMean, smoothSegment, type Direction, type WaveBounds } from './waveform';
+
+interface PPeak {
+  index: number;
+  /** 1 for an upright wave, -1 for an inverted one. */
+  polarity: number;
+}
+
+const P_SMOOTHING_HZ = 20;
+/** How far that smoothing moves the corner at each foot of the wave outward. */
+const SMOOTHING_SPREAD_MS = 6;
+
+const MAX_PR_LENGTH = toSampleCount(360);
+const MIN_PEAK_TO_QRS_LENGTH = toSampleCount(28);
+const PROMINENCE_RADIUS = toSampleCount(80);
+const MIN_PROMINENCE_UV = 15;
+/** Long enough to reach the baseline even from the far peak of a notched wave. */
+const CHORD_LENGTH = toSampleCount(140);
+
+/** Anything shorter is a pacing spike or noise, and anything longer is baseline drift. */
+const MIN_P_LENGTH = toSampleCount(60);
+const MAX_P_LENGTH = toSampleCount(180);
+
+const LEVEL_RADIUS = toSampleCount(8);
+/** The median height in single beats, over its median absolute deviation. */
+const MIN_REPEATABILITY = 2.5;
+
+/** Returns the point that stands out most from the levels on both sides of it. */
+function findPeak(levelsUv: Float64Array, startIndex: number, endIndex: number): PPeak | null {
+  let peak: PPeak | null = null;
+  let maxProduct = MIN_PROMINENCE_UV ** 2;
+  for (let index = startIndex; index <= endIndex; index++) {
+    const riseUv = levelsUv[index] - levelsUv[Math.max(0, index - PROMINENCE_RADIUS)];
+    const fallUv = levelsUv[index] - levelsUv[index + PROMINENCE_RADIUS];
+    if (riseUv * fallUv > maxProduct) {
+      maxProduct = riseUv * fallUv;
+      peak = { index, polarity: Math.sign(riseUv) };
+    }
+  }
+  return peak;
+}
+
+/** Returns the point that lies farthest under a chord from the peak to the baseline. */
+function findFootIndex(levelsUv: Float64Array, peak: PPeak, direction: Direction): number {
+  const chordLength = direction < 0 ? Math.min(CHORD_LENGTH, peak.index) : CHORD_LENGTH;
+  const peakUv = levelsUv[peak.index];
+  const chordSlope = (levelsUv[peak.index + direction * chordLength] - peakUv) / chordLength;
+  const depthsUv = new Float64Array(chordLength + 1).map(
+    (_, distance) =>
+      peak.polarity *
+      (peakUv + chordSlope * distance - levelsUv[peak.index + direction * distance]),
+  );
+  const footDistance = interpolateExtremumIndex(depthsUv, findMaxIndex(depthsUv, 0, chordLength));
+  return peak.index + direction * (footDistance - SMOOTHING_SPREAD_MS / SAMPLE_PERIOD_MS);
+}
+
+/** Fibrillation and noise can leave a bump in the median beat, but single beats do not repeat it. */
+function isRepeatable(beatsUv: Float64Array[], peak: PPeak, bounds: WaveBounds): boolean {
+  const heightsUv = beatsUv.map((beatUv) => {
+    const onsetUv = computeLocalMean(beatUv, Math.round(bounds.onsetIndex), LEVEL_RADIUS);
+    const endUv = computeLocalMean(beatUv, Math.round(bounds.endIndex), LEVEL_RADIUS);
+    const peakUv = computeLocalMean(beatUv, peak.index, LEVEL_RADIUS);
+    return peak.polarity * (peakUv - (onsetUv + endUv) / 2);
+  });
+  const medianUv = computeMedian(heightsUv);
+  const deviationUv = computeMedian(heightsUv.map((heightUv) => Math.abs(heightUv - medianUv)));
+  return medianUv > MIN_REPEATABILITY * deviationUv;
+}
+
+/**
+ * Finds the P wave between the previous T end and QRS onset, and its feet by the triangle method.
+ * That uses levels, where a slope threshold would stop at any notch of so small a wave.
+ */
+export function findPWave(
+  template: Template,
+  qrs: WaveBounds,
+  previousTEndIndex: number,
+): WaveBounds | NonNullable<MissingWaveReasons['p']> {
+  const endIndex = Math.round(qrs.onsetIndex) - 1;
+  const startIndex = Math.max(0, endIndex - MAX_PR_LENGTH, Math.ceil(previousTEndIndex) + 1);
+  if (endIndex - startIndex < MIN_P_LENGTH) return 'notFound';
+
+  const levelsUv = smoothSegment(template.medianUv, startIndex, endIndex, P_SMOOTHING_HZ);
+  const peak = findPeak(levelsUv, startIndex, endIndex - MIN_PEAK_TO_QRS_LENGTH);
+  if (!peak) return 'notFound';
+
+  const bounds = {
+    onsetIndex: Math.max(startIndex, findFootIndex(levelsUv, peak, -1)),
+    endIndex: Math.min(endIndex, findFootIndex(levelsUv, peak, 1)),
+  };
+  const length = bounds.endIndex - bounds.onsetIndex;
+  if (length < MIN_P_LENGTH || length > MAX_P_LENGTH) return 'notFound';
+  return isRepeatable(template.beatsUv, peak, bounds) ? bounds : 'notRepeatable';
+}
