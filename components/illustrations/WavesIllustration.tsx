@@ -7,7 +7,7 @@ import { WAVE_COLORS, WaveShading } from '@/components/charts/WaveShading';
 import { BEAT_PATH } from './EcgIllustration';
 import { IllustrationFrame } from './IllustrationFrame';
 
-const WAVE_SPANS = [
+export const WAVE_SPANS = [
   { wave: 'P', x: 30, width: 44 },
   { wave: 'QRS', x: 98, width: 41 },
   { wave: 'T', x: 139, width: 157 },

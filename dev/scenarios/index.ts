@@ -2,10 +2,12 @@ import { APP_SCENARIOS } from './app';
 import { DETAIL_SCENARIOS } from './detail';
 import { EXPORT_SCENARIOS } from './export';
 import type { Scenario } from './scenario';
+import { SETTINGS_SCENARIOS } from './settings';
 import { TRENDS_SCENARIOS } from './trends';
 
 const SCENARIOS: Record<string, Scenario | undefined> = {
   ...APP_SCENARIOS,
+  ...SETTINGS_SCENARIOS,
   ...EXPORT_SCENARIOS,
   ...TRENDS_SCENARIOS,
   ...DETAIL_SCENARIOS,

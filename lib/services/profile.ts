@@ -6,6 +6,7 @@ import type { Profile } from '@/types/profile';
 
 import { evaluateRecordings } from './evaluation';
 import { notifyFlaggedRecordings } from './notifications';
+import { personalDetailsSchema } from './personalDetailsSchema';
 
 const PROFILE_FIELDS: (keyof Profile)[] = ['name', 'dateOfBirth', 'sex', 'qtcFormula'];
 
@@ -19,11 +20,12 @@ export async function updateProfile(
   changes: Partial<Profile>,
 ): Promise<void> {
   const now = dependencies.getNow();
+  const validChanges = { ...changes, ...personalDetailsSchema.partial().parse(changes) };
   await dependencies.database.runTransaction(async (sql) => {
     const stored = await selectProfile(sql);
     const entries = await selectProfileEntries(sql);
     for (const field of PROFILE_FIELDS) {
-      const value = changes[field];
+      const value = validChanges[field];
       if (value === undefined || value === stored[field]) continue;
       const previousTime = entries.find((entry) => entry.field === field)?.updatedAt;
       await upsertProfileEntry(sql, { field, value, updatedAt: getEditTime(now, previousTime) });

@@ -1,14 +1,33 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
+import { AlertsBell } from '@/components/alerts/AlertsBell';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { AboutSection } from '@/components/settings/AboutSection';
+import { AnalysisSection } from '@/components/settings/AnalysisSection';
+import { GeneralSection } from '@/components/settings/GeneralSection';
+import { HealthSourceRow } from '@/components/settings/HealthSourceRow';
+import { ListSection } from '@/components/ui/ListSection';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 export default function SettingsRoute(): ReactElement {
   const { t } = useLocalizer();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
     <Screen>
-      <Header title={t('common.tabs.settings')} leading={null} />
+      <Header title={t('common.tabs.settings')} leading={null} trailing={<AlertsBell />} />
+      <ScrollContent ref={scrollRef}>
+        <ListSection title={t('settings.sections.sources')}>
+          <HealthSourceRow />
+        </ListSection>
+        <AnalysisSection />
+        <GeneralSection />
+        <AboutSection />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,0 +1,69 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { MeasureValue } from '@/components/measures/MeasureValue';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useDependencies } from '@/lib/hooks/useDependencies';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { PURGE_DELAY_MS } from '@/lib/services/deletion';
+import type { DeletedRecordingSummary } from '@/types/recording';
+
+const WARNING_DAY_COUNT = 3;
+
+interface DeletedRecordingCardProps {
+  recording: DeletedRecordingSummary;
+  onRestore: () => void;
+}
+
+/** Returns at least 1, because an overdue recording can be restored until the next launch. */
+function countDaysLeft(deletedAt: number, now: number): number {
+  return Math.max(1, Math.ceil((deletedAt + PURGE_DELAY_MS - now) / millisecondsInDay));
+}
+
+export function DeletedRecordingCard({
+  recording,
+  onRestore,
+}: DeletedRecordingCardProps): ReactElement {
+  const { t, formatDate, formatNumber } = useLocalizer();
+  const { getNow } = useDependencies();
+  const dayCount = countDaysLeft(recording.deletedAt, getNow());
+  return (
+    <Card className="gap-2.5 p-3.5">
+      <View accessible className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <Text className="font-semibold">{formatDate(recording.startedAt, 'date')}</Text>
+        <Text className="grow text-secondary text-muted-foreground">
+          {formatDate(recording.startedAt, 'time')}
+        </Text>
+        <Badge
+          tone={dayCount <= WARNING_DAY_COUNT ? 'warning' : 'neutral'}
+          label={t('settings.deleted.daysLeft', {
+            count: dayCount,
+            number: formatNumber(dayCount),
+          })}
+        />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-5 gap-y-2.5">
+        {recording.quality === 'unreadable' ? (
+          <Text className="text-muted-foreground">{t('measures.quality.unreadable')}</Text>
+        ) : (
+          <>
+            <MeasureValue measureKey="HR" values={recording} />
+            <MeasureValue measureKey="QTc" values={recording} />
+          </>
+        )}
+        <Button
+          variant="link"
+          className="ms-auto max-w-full bg-accent-tint px-3"
+          icon={RotateCcw}
+          label={t('settings.deleted.restore')}
+          onPress={onRestore}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { Footer } from '@/components/layout/Footer';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { Button } from '@/components/ui/Button';
+import { ListSection } from '@/components/ui/ListSection';
+import { RadioRow } from '@/components/ui/RadioRow';
+import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useServiceMutation } from '@/lib/hooks/useService';
+import { personalDetailsSchema, SEXES } from '@/lib/services/personalDetailsSchema';
+import { updateProfile } from '@/lib/services/profile';
+import { showToast } from '@/lib/stores/toast';
+import type { PersonalDetails } from '@/types/profile';
+
+import { BirthDateField } from './BirthDateField';
+import { Explanation } from './Explanation';
+import { NameField } from './NameField';
+
+export function ProfileForm({ details }: { details: PersonalDetails }): ReactElement {
+  const { t } = useLocalizer();
+  const { control, formState, handleSubmit, reset } = useForm({
+    resolver: zodResolver(personalDetailsSchema),
+    defaultValues: details,
+    mode: 'onChange',
+  });
+  const { errors, isDirty, isValid } = formState;
+  const { field: name } = useController({ control, name: 'name' });
+  const { field: dateOfBirth } = useController({ control, name: 'dateOfBirth' });
+  const { field: sex } = useController({ control, name: 'sex' });
+  const save = useServiceMutation(updateProfile, {
+    onSuccess(_result, savedDetails) {
+      Keyboard.dismiss();
+      reset(savedDetails);
+      showToast({ message: t('common.saved') });
+    },
+  });
+
+  return (
+    <>
+      <ScrollContent isAboveFooter>
+        <Explanation>{t('settings.profile.intro')}</Explanation>
+        <NameField
+          value={name.value}
+          isTooLong={errors.name !== undefined}
+          onChange={name.onChange}
+        />
+        <BirthDateField value={dateOfBirth.value} onChange={dateOfBirth.onChange} />
+        <ListSection title={t('settings.profile.sex')} footer={t('settings.profile.exportNote')}>
+          {[...SEXES, null].map((option) => (
+            <RadioRow
+              key={option ?? 'notSet'}
+              title={option ? t(`settings.profile.sexes.${option}`) : t('settings.profile.notSet')}
+              isSelected={option === sex.value}
+              onSelect={() => sex.onChange(option)}
+            />
+          ))}
+        </ListSection>
+      </ScrollContent>
+      <Footer>
+        <Button
+          label={t('common.save')}
+          disabled={!isDirty || !isValid}
+          isBusy={save.isPending}
+          onPress={handleSubmit((values) => save.mutate(values))}
+        />
+      </Footer>
+      <UnsavedChangesGuard hasChanges={isDirty} />
+    </>
+  );
+}
