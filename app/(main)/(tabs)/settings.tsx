@@ -2,6 +2,7 @@ import { useScrollToTop } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { AccountCard } from '@/components/account/AccountCard';
 import { AlertsBell } from '@/components/alerts/AlertsBell';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
@@ -11,6 +12,7 @@ import { AnalysisSection } from '@/components/settings/AnalysisSection';
 import { GeneralSection } from '@/components/settings/GeneralSection';
 import { HealthSourceRow } from '@/components/settings/HealthSourceRow';
 import { ListSection } from '@/components/ui/ListSection';
+import { WithingsSourceRow } from '@/components/withings/WithingsSourceRow';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 export default function SettingsRoute(): ReactElement {
@@ -21,8 +23,10 @@ export default function SettingsRoute(): ReactElement {
     <Screen>
       <Header title={t('common.tabs.settings')} leading={null} trailing={<AlertsBell />} />
       <ScrollContent ref={scrollRef}>
+        <AccountCard />
         <ListSection title={t('settings.sections.sources')}>
           <HealthSourceRow />
+          <WithingsSourceRow />
         </ListSection>
         <AnalysisSection />
         <GeneralSection />
