@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 
+export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
+
 /** Keeps the tabs below a screen that a link or a notification opens. */
 export const unstable_settings = { anchor: '(tabs)' };
 

@@ -1,4 +1,5 @@
 import { useAutomaticBackup } from '@/lib/hooks/useBackup';
+import { useForegroundImport } from '@/lib/hooks/useImport';
 import { useLaunchMaintenance } from '@/lib/hooks/useLaunchMaintenance';
 import { useNotificationTaps } from '@/lib/hooks/useNotificationTaps';
 import { useQueuedWithingsSync, useWithingsOwnerUpdate } from '@/lib/hooks/useWithingsTasks';
@@ -10,5 +11,6 @@ export function BackgroundTasks(): null {
   useWithingsOwnerUpdate();
   useQueuedWithingsSync();
   useAutomaticBackup();
+  useForegroundImport();
   return null;
 }

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { EcgIllustration } from '@/components/illustrations/EcgIllustration';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
@@ -12,7 +13,7 @@ export function MessageScreen(props: ComponentProps<typeof EmptyState>): ReactEl
     <Screen>
       <Header title={<Logo />} leading={null} />
       <ScrollContent>
-        <EmptyState {...props} />
+        <EmptyState illustration={<EcgIllustration />} {...props} />
       </ScrollContent>
     </Screen>
   );

@@ -52,7 +52,7 @@ export function useStartImport(): StartImport {
       // Mutations that share a scope run one at a time.
       scope: { id: 'import' },
       onSuccess: reportResult,
-      onSettled: () => useImportStatus.setState({ progress: null }),
+      onSettled: () => useImportStatus.setState({ progress: null, hasImportEnded: true }),
     },
   );
   return mutate;

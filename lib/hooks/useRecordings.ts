@@ -37,7 +37,10 @@ function flattenPages({ pages }: InfiniteData<RecordingListItem[]>): RecordingLi
   return pages.flat();
 }
 
-/** Returns the loaded pages as one list, newest first. */
+/**
+ * Returns the loaded pages as one list, newest first. A screen in the background reads them again
+ * only on focus, so a save on another screen does not wait for every loaded page.
+ */
 export function useRecordingPages(
   filters: RecordingFilters,
 ): UseInfiniteQueryResult<RecordingListItem[]> {
@@ -49,6 +52,7 @@ export function useRecordingPages(
     initialPageParam: undefined as PageCursor,
     getNextPageParam: getNextCursor,
     select: flattenPages,
+    enabled: useIsFocused(),
     placeholderData: keepPreviousData,
   });
 }

@@ -7,6 +7,8 @@ interface ImportStatus {
   progress: ImportProgress | null;
   /** The result of the last finished import, or `null` if nothing in it failed. */
   failure: ImportResult | null;
+  /** False from launch until the first import has ended. */
+  hasImportEnded: boolean;
 }
 
-export const useImportStatus = create<ImportStatus>(() => ({ progress: null, failure: null }));
+export const useImportStatus = create<ImportStatus>(() => ({ progress: null, failure: null, hasImportEnded: false }));

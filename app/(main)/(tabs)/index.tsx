@@ -1,14 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { Header } from '@/components/layout/Header';
+import { OfflineBanner } from '@/components/account/OfflineBanner';
 import { Screen } from '@/components/layout/Screen';
-import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { ImportProgressBar } from '@/components/recordings/ImportProgressBar';
+import { NoSourceBanner } from '@/components/recordings/NoSourceBanner';
+import { RecordingsContent } from '@/components/recordings/RecordingsContent';
+import { RecordingsHeader } from '@/components/recordings/RecordingsHeader';
+import { ReconnectWithingsBanner } from '@/components/withings/ReconnectWithingsBanner';
+import { useLatestRecording } from '@/lib/hooks/useRecordings';
 
 export default function RecordingsRoute(): ReactElement {
-  const { t } = useLocalizer();
+  const hasRecordings = Boolean(useLatestRecording().data);
   return (
     <Screen>
-      <Header title={t('common.tabs.recordings')} leading={null} />
+      <RecordingsHeader hasRecordings={hasRecordings} />
+      <OfflineBanner />
+      <ReconnectWithingsBanner />
+      {hasRecordings && <NoSourceBanner />}
+      <ImportProgressBar />
+      <RecordingsContent />
     </Screen>
   );
 }
