@@ -9,7 +9,11 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 export default function UnknownRoute(): ReactElement {
   const { t } = useLocalizer();
   return (
-    <MessageScreen icon={Unlink} title={t('app.unknownRoute.title')} body={t('app.unknownRoute.body')}>
+    <MessageScreen
+      icon={Unlink}
+      title={t('app.unknownRoute.title')}
+      body={t('app.unknownRoute.body')}
+    >
       <Button label={t('app.unknownRoute.action')} onPress={() => router.dismissTo('/')} />
     </MessageScreen>
   );

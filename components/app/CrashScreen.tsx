@@ -19,7 +19,12 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   }
 
   return (
-    <MessageScreen icon={TriangleAlert} tone="warning" title={t('app.crash.title')} body={t('app.crash.body')}>
+    <MessageScreen
+      icon={TriangleAlert}
+      tone="warning"
+      title={t('app.crash.title')}
+      body={t('app.crash.body')}
+    >
       <Button label={t('common.retry')} onPress={retryWithFreshData} />
     </MessageScreen>
   );

@@ -22,7 +22,13 @@ export function DisclaimerStep({ onDone }: { onDone: () => void }): ReactElement
       overline={<Logo />}
       title={t('firstRun.disclaimer.title')}
       body={t('firstRun.disclaimer.body')}
-      actions={<Button label={t('firstRun.disclaimer.accept')} isBusy={isPending} onPress={acceptDisclaimer} />}
+      actions={
+        <Button
+          label={t('firstRun.disclaimer.accept')}
+          isBusy={isPending}
+          onPress={acceptDisclaimer}
+        />
+      }
     >
       <Card className="gap-2 bg-background">
         <View className="flex-row items-center gap-2">

@@ -24,7 +24,11 @@ export function NotificationsStep({ onDone }: { onDone: () => void }): ReactElem
       body={t('firstRun.notifications.body')}
       actions={
         <>
-          <Button label={t('firstRun.notifications.allow')} isBusy={isPending} onPress={requestPermission} />
+          <Button
+            label={t('firstRun.notifications.allow')}
+            isBusy={isPending}
+            onPress={requestPermission}
+          />
           <Button label={t('common.notNow')} variant="link" onPress={onDone} />
         </>
       }

@@ -35,7 +35,10 @@ export function StepProgress({ stepIndex, stepCount }: StepProgressProps): React
       {range(stepCount).map((index) => (
         <View
           key={index}
-          className={mergeClasses('h-1 flex-1 rounded-full', index <= stepIndex ? 'bg-accent' : 'bg-border')}
+          className={mergeClasses(
+            'h-1 flex-1 rounded-full',
+            index <= stepIndex ? 'bg-accent' : 'bg-border',
+          )}
         />
       ))}
     </View>

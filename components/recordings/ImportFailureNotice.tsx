@@ -21,7 +21,12 @@ export function ImportFailureNotice(): ReactElement | null {
     causes.push(t('recordings.import.failedRecordings', { count: failure.failedCount }));
   }
   return (
-    <Notice icon={TriangleAlert} tone="warning" title={t('recordings.import.failedTitle')} message={causes.join('\n')}>
+    <Notice
+      icon={TriangleAlert}
+      tone="warning"
+      title={t('recordings.import.failedTitle')}
+      message={causes.join('\n')}
+    >
       <Button
         label={t('common.retry')}
         variant="outline"

@@ -48,12 +48,20 @@ export function LatestReading({ recording }: { recording: RecordingListItem }): 
               {` ${t(`measures.formulas.${qtcFormula}`)}`}
             </Text>
           </Text>
-          <Quantity value={getMeasureValue(recording, 'QTc')} unit={t(MEASURES.QTc.unitKey)} size="hero" />
+          <Quantity
+            value={getMeasureValue(recording, 'QTc')}
+            unit={t(MEASURES.QTc.unitKey)}
+            size="hero"
+          />
           <QtcStatus recording={recording} />
         </View>
         <ChartFrame height={CHART_HEIGHT_PT} className="grow basis-24">
           {(width) => (
-            <MedianBeatChart beat={{ ...medianBeat, medianRrMs }} width={width} height={CHART_HEIGHT_PT} />
+            <MedianBeatChart
+              beat={{ ...medianBeat, medianRrMs }}
+              width={width}
+              height={CHART_HEIGHT_PT}
+            />
           )}
         </ChartFrame>
       </View>

@@ -32,7 +32,9 @@ function UnreadableReading({ recording }: { recording: RecordingSummary }): Reac
     <View className="items-start gap-2">
       <Text className="font-bold text-headline">{t('measures.quality.unreadable')}</Text>
       <Badge tone="warning" label={getMissingValueReason(t, recording, 'QTc')} />
-      <Text className="text-secondary text-muted-foreground">{t('recordings.latest.recordAgain')}</Text>
+      <Text className="text-secondary text-muted-foreground">
+        {t('recordings.latest.recordAgain')}
+      </Text>
     </View>
   );
 }

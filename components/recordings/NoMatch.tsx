@@ -10,8 +10,16 @@ import { NO_FILTERS } from '@/lib/trends/periods';
 export function NoMatch(): ReactElement {
   const { t } = useLocalizer();
   return (
-    <EmptyState icon={SearchX} title={t('recordings.noMatch.title')} body={t('recordings.noMatch.body')}>
-      <Button label={t('recordings.noMatch.clear')} variant="outline" onPress={() => setRecordingFilters(NO_FILTERS)} />
+    <EmptyState
+      icon={SearchX}
+      title={t('recordings.noMatch.title')}
+      body={t('recordings.noMatch.body')}
+    >
+      <Button
+        label={t('recordings.noMatch.clear')}
+        variant="outline"
+        onPress={() => setRecordingFilters(NO_FILTERS)}
+      />
     </EmptyState>
   );
 }

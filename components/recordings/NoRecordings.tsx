@@ -14,7 +14,8 @@ import { Text } from '@/components/ui/Text';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useIsImporting, useStartImport } from '@/lib/hooks/useImport';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { type SourceStatus, useSourceStatus } from '@/lib/hooks/useSourceStatus';
+import { useSourceStatus } from '@/lib/hooks/useSourceStatus';
+import type { SourceStatus } from '@/lib/services/sourceStatus';
 
 function ConnectWithingsButton({ variant }: { variant: 'primary' | 'outline' }): ReactElement {
   const { t } = useLocalizer();
@@ -59,7 +60,11 @@ function NoEcgs({ status }: { status: SourceStatus }): ReactElement {
   const startImport = useStartImport();
   return (
     <EmptyState illustration={<EcgIllustration />} icon={Watch} title={t('recordings.noEcgs')}>
-      <Button label={t('recordings.import.check')} isBusy={isImporting} onPress={() => startImport('refresh')} />
+      <Button
+        label={t('recordings.import.check')}
+        isBusy={isImporting}
+        onPress={() => startImport('refresh')}
+      />
       {status.canConnectWithings && <ConnectWithingsButton variant="outline" />}
       {status.health.access === 'unknown' && (
         <View>
@@ -86,7 +91,9 @@ function NoHealthStore({ status }: { status: SourceStatus }): ReactElement {
       illustration={<EcgIllustration />}
       icon={Unplug}
       title={t('recordings.unavailable.title')}
-      body={t(canConnectWithings ? 'recordings.unavailable.withings' : 'recordings.unavailable.noSource')}
+      body={t(
+        canConnectWithings ? 'recordings.unavailable.withings' : 'recordings.unavailable.noSource',
+      )}
     >
       {canConnectWithings && <ConnectWithingsButton variant="primary" />}
     </EmptyState>
@@ -95,8 +102,9 @@ function NoHealthStore({ status }: { status: SourceStatus }): ReactElement {
 
 /** Explains an empty history by the state of the sources. */
 export function NoRecordings(): ReactElement {
-  const { status, queries } = useSourceStatus();
-  if (!status) return <QueryFallback queries={queries} skeleton={<View />} />;
+  const statusQuery = useSourceStatus();
+  const status = statusQuery.data;
+  if (!status) return <QueryFallback queries={[statusQuery]} skeleton={<View />} />;
   if (status.hasLinkedSource) return <NoEcgs status={status} />;
   if (status.health.access === 'denied') return <NoAccess status={status} />;
   return <NoHealthStore status={status} />;

@@ -9,9 +9,14 @@ import { useSourceStatus } from '@/lib/hooks/useSourceStatus';
 /** A history that was restored on a new phone would otherwise stop growing without a reason. */
 export function NoSourceBanner(): ReactElement | null {
   const { t } = useLocalizer();
-  const { status } = useSourceStatus();
+  const { data: status } = useSourceStatus();
   if (!status || status.hasLinkedSource) return null;
   return (
-    <Banner icon={Unplug} tone="accent" message={t('recordings.noSource')} onPress={() => router.navigate('/settings')} />
+    <Banner
+      icon={Unplug}
+      tone="accent"
+      message={t('recordings.noSource')}
+      onPress={() => router.navigate('/settings')}
+    />
   );
 }

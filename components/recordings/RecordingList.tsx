@@ -28,7 +28,11 @@ function isMonthBoundary(recording: RecordingListItem, neighbour?: RecordingList
 }
 
 /** The virtualized list. Pulling it imports new recordings, also while it is empty. */
-export function RecordingList({ pagesQuery, header, emptyState }: RecordingListProps): ReactElement {
+export function RecordingList({
+  pagesQuery,
+  header,
+  emptyState,
+}: RecordingListProps): ReactElement {
   const { t } = useLocalizer();
   const colors = useThemeColors();
   const startImport = useStartImport();

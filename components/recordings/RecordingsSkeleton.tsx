@@ -35,7 +35,10 @@ export function RecordingsSkeleton(): ReactElement {
       <Skeleton className="ms-1 h-4 w-28" />
       <ListSection>
         {range(ROW_COUNT).map((index) => (
-          <View key={index} className="h-16 flex-row items-center gap-3 border-t border-border px-3">
+          <View
+            key={index}
+            className="h-16 flex-row items-center gap-3 border-t border-border px-3"
+          >
             <Skeleton className="h-9 w-12" />
             <View className="flex-1 gap-2">
               <Skeleton className="h-3.5 w-20" />

@@ -36,7 +36,9 @@ export function RowReading({ recording }: { recording: RecordingSummary }): Reac
         ).map((measure) => t(MEASURES[measure].labelKey));
         return labels.length > 0 && <RangeBadge key={side} side={side} label={labels.join(', ')} />;
       })}
-      {recording.quality === 'noisy' && <Badge tone="warning" label={t('measures.quality.noisy')} />}
+      {recording.quality === 'noisy' && (
+        <Badge tone="warning" label={t('measures.quality.noisy')} />
+      )}
     </View>
   );
 }

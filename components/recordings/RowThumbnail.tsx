@@ -20,7 +20,10 @@ export function RowThumbnail({ recording, width }: RowThumbnailProps): ReactElem
   const { quality, medianBeat, medianRrMs } = recording;
   if (quality === 'unreadable') {
     return (
-      <View className="items-center justify-center rounded-lg bg-muted" style={{ width, height: HEIGHT_PT }}>
+      <View
+        className="items-center justify-center rounded-lg bg-muted"
+        style={{ width, height: HEIGHT_PT }}
+      >
         <Icon icon={CircleSlash} color="mutedForeground" size={18} />
       </View>
     );
@@ -28,7 +31,11 @@ export function RowThumbnail({ recording, width }: RowThumbnailProps): ReactElem
   const { path } = layoutBeatThumbnail({ ...medianBeat, medianRrMs }, width, HEIGHT_PT);
   return (
     <Svg width={width} height={HEIGHT_PT}>
-      <Trace path={path} color={quality === 'noisy' ? 'mutedForeground' : 'accent'} strokeWidth={1.5} />
+      <Trace
+        path={path}
+        color={quality === 'noisy' ? 'mutedForeground' : 'accent'}
+        strokeWidth={1.5}
+      />
     </Svg>
   );
 }

@@ -1,12 +1,14 @@
 import { APP_SCENARIOS } from './app';
 import { DETAIL_SCENARIOS } from './detail';
 import { EXPORT_SCENARIOS } from './export';
+import { RECORDINGS_SCENARIOS } from './recordings';
 import type { Scenario } from './scenario';
 import { SETTINGS_SCENARIOS } from './settings';
 import { TRENDS_SCENARIOS } from './trends';
 
 const SCENARIOS: Record<string, Scenario | undefined> = {
   ...APP_SCENARIOS,
+  ...RECORDINGS_SCENARIOS,
   ...SETTINGS_SCENARIOS,
   ...EXPORT_SCENARIOS,
   ...TRENDS_SCENARIOS,

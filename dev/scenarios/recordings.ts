@@ -67,7 +67,9 @@ export const RECORDINGS_SCENARIOS: Record<string, Scenario> = {
 
   async 'import-error'(dependencies) {
     dependencies.healthStore.recordings.splice(8);
-    interruptLoading(dependencies, 6, () => Promise.reject(new Error('HKErrorDatabaseInaccessible')));
+    interruptLoading(dependencies, 6, () =>
+      Promise.reject(new Error('HKErrorDatabaseInaccessible')),
+    );
     await requestAccess(dependencies, 'granted');
   },
 

@@ -8,5 +8,10 @@ export const APP_STATES: ScreenState[] = [
     scenario: 'key-missing',
     reachState: (page) => page.getByRole('button', { name: 'Start again' }).click(),
   },
-  { name: 'app-tabs', scenario: 'history' },
+  {
+    name: 'app-crash',
+    scenario: 'crash',
+    reachState: (page) => page.getByText('Something went wrong').waitFor(),
+  },
+  { name: 'app-unknown-route', scenario: 'empty', path: '/unknown' },
 ];

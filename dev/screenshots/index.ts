@@ -1,12 +1,14 @@
 import { APP_STATES } from './app';
 import { DETAIL_STATES } from './detail';
 import { EXPORT_STATES } from './export';
+import { RECORDINGS_STATES } from './recordings';
 import type { ScreenState } from './screenState';
 import { SETTINGS_STATES } from './settings';
 import { TRENDS_STATES } from './trends';
 
 export const SCREEN_STATES: ScreenState[] = [
   ...APP_STATES,
+  ...RECORDINGS_STATES,
   ...SETTINGS_STATES,
   ...EXPORT_STATES,
   ...TRENDS_STATES,

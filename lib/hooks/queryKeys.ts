@@ -11,6 +11,7 @@ export const queryKeys = {
   alerts: ['alerts'],
   unreadAlertCount: ['unreadAlertCount'],
   healthStatus: ['healthStatus'],
+  sourceStatus: ['sourceStatus'],
   notificationPermission: ['notificationPermission'],
   latestRecording: ['latestRecording'],
   allRecordingPages: ['recordingPages'],

@@ -8,7 +8,7 @@ import { useDependencies } from './useDependencies';
 import { useServiceMutation } from './useService';
 import { usePreferences } from './useSettings';
 
-export type FirstRunStep = 'disclaimer' | 'healthAccess' | 'withings' | 'notifications';
+export type FirstRunStep = 'disclaimer' | 'healthAccess' | 'notifications';
 
 interface FirstRun {
   steps: FirstRunStep[];
@@ -18,10 +18,9 @@ interface FirstRun {
 }
 
 /** Leaves out a source that this phone or this build cannot use. */
-function listSteps({ healthStore, cloud }: PlatformDependencies): FirstRunStep[] {
+function listSteps({ healthStore }: PlatformDependencies): FirstRunStep[] {
   const sourceSteps: FirstRunStep[] = [];
   if (healthStore.isAvailable()) sourceSteps.push('healthAccess');
-  if (cloud) sourceSteps.push('withings');
   return ['disclaimer', ...sourceSteps, 'notifications'];
 }
 
@@ -44,7 +43,8 @@ export function useFirstRun(): FirstRun {
 
 export function useAcceptDisclaimer(onSuccess: () => void): UseMutationResult<void, Error, void> {
   return useServiceMutation(
-    (dependencies) => updatePreferences(dependencies, { disclaimerAcceptedAt: dependencies.getNow() }),
+    (dependencies) =>
+      updatePreferences(dependencies, { disclaimerAcceptedAt: dependencies.getNow() }),
     { onSuccess },
   );
 }

@@ -11,4 +11,8 @@ interface ImportStatus {
   hasImportEnded: boolean;
 }
 
-export const useImportStatus = create<ImportStatus>(() => ({ progress: null, failure: null, hasImportEnded: false }));
+export const useImportStatus = create<ImportStatus>(() => ({
+  progress: null,
+  failure: null,
+  hasImportEnded: false,
+}));

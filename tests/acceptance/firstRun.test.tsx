@@ -4,7 +4,12 @@ import { act, screen } from 'expo-router/testing-library';
 import { deleteRecording } from '@/lib/services/deletion';
 import { getPreferences, updatePreferences } from '@/lib/services/preferences';
 
-import { createEcgFixture, createFreshInstall, createImportedHistory, TEST_NOW } from '../support/dependencies';
+import {
+  createEcgFixture,
+  createFreshInstall,
+  createImportedHistory,
+  TEST_NOW,
+} from '../support/dependencies';
 import { getRowLabels } from '../support/recordingsScreen';
 import { pressButton, renderApp, waitForIdle } from '../support/renderApp';
 
@@ -80,7 +85,9 @@ describe('first run', () => {
 
   test('stays on health access with a message when the request throws', async () => {
     const dependencies = createFreshInstall();
-    jest.spyOn(dependencies.healthStore, 'requestAuthorization').mockRejectedValue(new Error('timeout'));
+    jest
+      .spyOn(dependencies.healthStore, 'requestAuthorization')
+      .mockRejectedValue(new Error('timeout'));
     await renderApp(dependencies);
 
     await pressButtons(ACCEPT_LABEL, 'Allow access');

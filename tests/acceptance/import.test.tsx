@@ -104,7 +104,9 @@ test('lists white noise and a flat line as unreadable between two results', asyn
   await renderApp(await createTestDependencies({ healthRecordings }));
 
   const result = expect.stringMatching(/QTc Fridericia, \d{3} ms$/);
-  const unreadable = expect.stringMatching(/Unreadable recording, Fewer than 8 clear beats were found$/);
+  const unreadable = expect.stringMatching(
+    /Unreadable recording, Fewer than 8 clear beats were found$/,
+  );
   expect(getRowLabels()).toEqual([result, unreadable, unreadable, result]);
   expect(screen.queryByText(/NaN/)).toBeNull();
 });
@@ -116,13 +118,17 @@ test('adds the settings help to the empty state while access is unknown', async 
 
   await pressButton('No access to ECG data — open Settings');
 
-  expect(screen.getByText('No ECGs yet — record one on your watch, then pull to refresh.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('No ECGs yet — record one on your watch, then pull to refresh.'),
+  ).toBeOnTheScreen();
   expect(openHealthSettings).toHaveBeenCalledTimes(1);
 });
 
 test('imports the whole history when access is granted later', async () => {
   const enterForeground = mockAppState();
-  const dependencies = await createTestDependencies({ healthRecordings: [0, 300].map(createEcgOfAge) });
+  const dependencies = await createTestDependencies({
+    healthRecordings: [0, 300].map(createEcgOfAge),
+  });
   dependencies.healthStore.permission = 'hidden';
   await renderApp(dependencies);
 

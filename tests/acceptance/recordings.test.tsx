@@ -1,9 +1,9 @@
 import { range } from 'd3-array';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { DEFAULT_THRESHOLDS } from '@/lib/measures/thresholds';
 import { importEcg } from '@/lib/services/import/importEcg';
 import { saveThresholds } from '@/lib/services/thresholds';
-import { DEFAULT_THRESHOLDS } from '@/lib/measures/thresholds';
 import { setRecordingFilters } from '@/lib/stores/recordingFilters';
 import { NO_FILTERS } from '@/lib/trends/periods';
 
