@@ -5,11 +5,13 @@ import { HealthAccessStep } from '@/components/firstRun/HealthAccessStep';
 import { NotificationsStep } from '@/components/firstRun/NotificationsStep';
 import { StepProgress } from '@/components/firstRun/StepProgress';
 import { Screen } from '@/components/layout/Screen';
+import { WithingsStep } from '@/components/withings/WithingsStep';
 import { type FirstRunStep, useFirstRun } from '@/lib/hooks/useFirstRun';
 
 const STEP_COMPONENTS: Record<FirstRunStep, ComponentType<{ onDone: () => void }>> = {
   disclaimer: DisclaimerStep,
   healthAccess: HealthAccessStep,
+  withings: WithingsStep,
   notifications: NotificationsStep,
 };
 

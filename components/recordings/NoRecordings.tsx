@@ -21,7 +21,7 @@ function ConnectWithingsButton({ variant }: { variant: 'primary' | 'outline' }):
   const { t } = useLocalizer();
   return (
     <Button
-      label={t('recordings.access.connectWithings')}
+      label={t('withings.connect')}
       variant={variant}
       onPress={() => router.navigate('/settings/withings')}
     />

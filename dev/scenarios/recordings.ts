@@ -1,4 +1,5 @@
 import { connectHealthStore, disconnectHealthStore } from '@/lib/services/healthAccess';
+import { setSourceStatus } from '@/lib/services/sourceLinks';
 
 import type { DevDependencies, Scenario } from './scenario';
 import { completeFirstRun, seedHistory } from './seed';
@@ -82,7 +83,8 @@ export const RECORDINGS_SCENARIOS: Record<string, Scenario> = {
     const network = createFakeNetwork();
     network.setOnline(false);
     dependencies.network = network;
-    await seedHistory(dependencies);
+    const { services } = await seedHistory(dependencies);
+    await setSourceStatus(services, 'withings', 'connected');
   },
 
   async '1000-recordings'(dependencies) {

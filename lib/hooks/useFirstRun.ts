@@ -8,7 +8,7 @@ import { useDependencies } from './useDependencies';
 import { useServiceMutation } from './useService';
 import { usePreferences } from './useSettings';
 
-export type FirstRunStep = 'disclaimer' | 'healthAccess' | 'notifications';
+export type FirstRunStep = 'disclaimer' | 'healthAccess' | 'withings' | 'notifications';
 
 interface FirstRun {
   steps: FirstRunStep[];
@@ -18,9 +18,10 @@ interface FirstRun {
 }
 
 /** Leaves out a source that this phone or this build cannot use. */
-function listSteps({ healthStore }: PlatformDependencies): FirstRunStep[] {
+function listSteps({ healthStore, cloud }: PlatformDependencies): FirstRunStep[] {
   const sourceSteps: FirstRunStep[] = [];
   if (healthStore.isAvailable()) sourceSteps.push('healthAccess');
+  if (cloud) sourceSteps.push('withings');
   return ['disclaimer', ...sourceSteps, 'notifications'];
 }
 
@@ -43,8 +44,7 @@ export function useFirstRun(): FirstRun {
 
 export function useAcceptDisclaimer(onSuccess: () => void): UseMutationResult<void, Error, void> {
   return useServiceMutation(
-    (dependencies) =>
-      updatePreferences(dependencies, { disclaimerAcceptedAt: dependencies.getNow() }),
+    (dependencies) => updatePreferences(dependencies, { disclaimerAcceptedAt: dependencies.getNow() }),
     { onSuccess },
   );
 }
