@@ -11,6 +11,7 @@ export const queryKeys = {
   alerts: ['alerts'],
   unreadAlertCount: ['unreadAlertCount'],
   healthStatus: ['healthStatus'],
+  withingsStatus: ['withingsStatus'],
   sourceStatus: ['sourceStatus'],
   notificationPermission: ['notificationPermission'],
   latestRecording: ['latestRecording'],

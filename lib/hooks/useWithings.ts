@@ -20,7 +20,7 @@ interface ConnectWithings {
 }
 
 export function useWithingsStatus(): UseQueryResult<WithingsStatus> {
-  return useServiceQuery(queryKeys.sourceLink('withings'), getWithingsStatus);
+  return useServiceQuery(queryKeys.withingsStatus, getWithingsStatus);
 }
 
 export function useConnectWithings(onConnected?: () => void): ConnectWithings {
