@@ -1,7 +1,7 @@
 import { pairs } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
-import { startOfDay } from 'date-fns/startOfDay';
+import { endOfDay } from 'date-fns/endOfDay';
 
 import type { NumberedNote } from '@/lib/trends/notes';
 import { isGoodReading, type Reading } from '@/lib/trends/readings';
@@ -84,7 +84,8 @@ function getDenseLineValues(
   timeRange: TimeRange,
 ): TrendValue[] {
   if (!hasWeeklyLine(timeRange)) return dailyMedians;
-  return getMedians(readings, (time) => Math.floor((timeRange.to - time) / millisecondsInWeek));
+  // Weeks are counted back from the end of the axis, so that the newest one is whole.
+  return getMedians(readings, (time) => time + ((timeRange.to - time) % millisecondsInWeek));
 }
 
 function buildLinePaths(
@@ -140,7 +141,7 @@ export function layoutTrendChart({
     return { x: getX(timestamp), y: getY(value), timestamp, value, kind, reading };
   }
 
-  const dailyMedians = isDense ? getMedians(readings, (time) => startOfDay(time).getTime()) : [];
+  const dailyMedians = isDense ? getMedians(readings, (time) => endOfDay(time).getTime()) : [];
   const plottedReadings = isDense ? getNotableReadings(readings) : readings;
   const points = [...dailyMedians, ...plottedReadings.map(getTrendValue)].map(locatePoint);
   const linePoints = (

@@ -1,4 +1,4 @@
-import { ascending, groups, mean, quantileSorted } from 'd3-array';
+import { ascending, quantileSorted } from 'd3-array';
 
 import { isGoodReading, type Reading } from '@/lib/trends/readings';
 import { findExtremes } from '@/lib/trends/statistics';
@@ -34,20 +34,33 @@ export function getTrendValue(reading: Reading): TrendValue {
   return { timestamp: recording.startedAt, value, kind: getPointKind(reading), reading };
 }
 
-/** Returns the median of each group of the good readings, at the group's mean time. */
-export function getMedians(
-  readings: Reading[],
-  getGroupKey: (timestamp: number) => number,
-): TrendValue[] {
-  const readingGroups = groups(readings.filter(isGoodReading), ({ recording }) =>
-    getGroupKey(recording.startedAt),
-  );
-  return readingGroups.map(([, group]) => ({
-    timestamp: mean(group, ({ recording }) => recording.startedAt) as number,
-    value: quantileSorted(group.map(({ value }) => value).sort(ascending), 0.5) as number,
+/** Returns the median of `readings`, halfway between the first and the last of them. */
+function getMedian(readings: Reading[]): TrendValue {
+  const first = readings[0];
+  const last = readings[readings.length - 1];
+  return {
+    timestamp: (first.recording.startedAt + last.recording.startedAt) / 2,
+    value: quantileSorted(readings.map(({ value }) => value).sort(ascending), 0.5) as number,
     kind: 'reading',
     reading: null,
-  }));
+  };
+}
+
+/** Returns one median per period that has good readings. `readings` is oldest first. */
+export function getMedians(
+  readings: Reading[],
+  getPeriodEnd: (timestamp: number) => number,
+): TrendValue[] {
+  const periods: Reading[][] = [];
+  let periodEnd = -Infinity;
+  for (const reading of readings.filter(isGoodReading)) {
+    if (reading.recording.startedAt > periodEnd) {
+      periodEnd = getPeriodEnd(reading.recording.startedAt);
+      periods.push([]);
+    }
+    periods[periods.length - 1].push(reading);
+  }
+  return periods.map(getMedian);
 }
 
 /** Returns the readings that a daily median must not hide. */
@@ -62,29 +75,45 @@ export function getNotableReadings(readings: Reading[]): Reading[] {
   );
 }
 
-function buildCirclePath({ x, y }: Point, radius: number): string {
-  const r = roundCoordinate(radius);
-  const start = `M${roundCoordinate(x - r)},${roundCoordinate(y)}`;
-  return `${start}a${r},${r} 0 1 0 ${2 * r},0a${r},${r} 0 1 0 ${-2 * r},0z`;
+/** Returns path commands relative to the symbol's centre. */
+function buildSymbolOutline(kind: keyof PointPaths, radius: number): string {
+  if (kind === 'outOfRange' || kind === 'noisyOutOfRange') {
+    const r = roundCoordinate(radius * DIAMOND_RADIUS_RATIO);
+    return `m${-r},0l${r},${-r} ${r},${r} ${-r},${r}z`;
+  }
+  const r = roundCoordinate(kind === 'edited' ? radius * EDITED_RING_RADIUS_RATIO : radius);
+  return `m${-r},0a${r},${r} 0 1 0 ${2 * r},0a${r},${r} 0 1 0 ${-2 * r},0z`;
 }
 
-function buildDiamondPath({ x, y }: Point, radius: number): string {
-  const r = roundCoordinate(radius);
-  return `M${roundCoordinate(x - r)},${roundCoordinate(y)}l${r},${-r} ${r},${r} ${-r},${r}z`;
+function buildMoveCommand({ x, y }: Point): string {
+  return `M${roundCoordinate(x)},${roundCoordinate(y)}`;
 }
 
-/** Returns the symbol of one point, for a chart or its legend. */
+/** Returns the symbol of one point, for a legend. */
 export function buildSymbolPath(kind: keyof PointPaths, center: Point, radius: number): string {
-  if (kind === 'edited') return buildCirclePath(center, radius * EDITED_RING_RADIUS_RATIO);
-  if (kind === 'reading' || kind === 'noisy') return buildCirclePath(center, radius);
-  return buildDiamondPath(center, radius * DIAMOND_RADIUS_RATIO);
+  return buildMoveCommand(center) + buildSymbolOutline(kind, radius);
 }
 
 export function buildPointPaths(points: TrendPoint[], radius: number): PointPaths {
-  const paths = { reading: '', noisy: '', outOfRange: '', noisyOutOfRange: '', edited: '' };
+  const moves: Record<keyof PointPaths, string[]> = {
+    reading: [],
+    noisy: [],
+    outOfRange: [],
+    noisyOutOfRange: [],
+    edited: [],
+  };
   for (const point of points) {
-    paths[point.kind] += buildSymbolPath(point.kind, point, radius);
-    if (point.reading?.recording.edited) paths.edited += buildSymbolPath('edited', point, radius);
+    const move = buildMoveCommand(point);
+    moves[point.kind].push(move);
+    if (point.reading?.recording.edited) moves.edited.push(move);
   }
-  return paths;
+  const buildPath = (kind: keyof PointPaths): string =>
+    [...moves[kind], ''].join(buildSymbolOutline(kind, radius));
+  return {
+    reading: buildPath('reading'),
+    noisy: buildPath('noisy'),
+    outOfRange: buildPath('outOfRange'),
+    noisyOutOfRange: buildPath('noisyOutOfRange'),
+    edited: buildPath('edited'),
+  };
 }

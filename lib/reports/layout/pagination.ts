@@ -37,6 +37,10 @@ export function sumHeightsPt(blocks: readonly Block[]): number {
   return sum(blocks, ({ heightPt }) => heightPt);
 }
 
+function canStartIn(row: Row, availablePt: number): boolean {
+  return row.heightPt <= availablePt || Boolean(row.split?.(availablePt));
+}
+
 /** Removes from `pendingRows`, a stack, the rows that fit in `availablePt`; at least one. */
 function takeRows(pendingRows: Row[], availablePt: number): Row[] {
   const rows: Row[] = [];
@@ -71,8 +75,10 @@ export function paginateSections(
   const pages: Block[][] = [];
   let remainingPt = -Infinity;
   for (const { rows, frameHeightPt, renderFrame, minStartHeightPt } of sections) {
+    if (rows.length === 0) continue;
     const pendingRows = [...rows].reverse();
-    let needsNewPage = remainingPt < frameHeightPt + minStartHeightPt;
+    const availablePt = remainingPt - frameHeightPt;
+    let needsNewPage = availablePt < minStartHeightPt || !canStartIn(rows[0], availablePt);
     while (pendingRows.length > 0) {
       if (needsNewPage) {
         remainingPt = pages.length === 0 ? firstPageHeightPt : pageHeightPt;

@@ -53,13 +53,14 @@ main { flex: 1; min-height: 0 }
 .brand { display: flex; justify-content: flex-end; align-items: center; gap: 4pt;
   font-size: 11pt; font-weight: 700 }`;
 
+/** No `tabular-nums`: Inter maps those glyphs to private code points, which garbles copied text. */
 const TABLE_CSS = `
 table { width: 100%; table-layout: fixed; border-spacing: 0;
   font-size: ${TEXT_STYLES.cell.fontSizePt}pt; line-height: ${TEXT_STYLES.cell.lineHeightPt}pt }
 th { padding: 3.75pt ${CELL_PADDING_PT / 2}pt 3pt; text-align: start; vertical-align: bottom;
   border-bottom: 0.75pt solid ${COLORS.foreground} }
 td { padding: 0.75pt ${CELL_PADDING_PT / 2}pt; border-bottom: 0.75pt solid ${COLORS.border} }
-.right, .numeric { text-align: right; font-variant-numeric: tabular-nums }
+.right, .numeric { text-align: right }
 .numeric { direction: ltr; white-space: nowrap }
 .primary-row { font-weight: 700; background: ${COLORS.accentTint} }
 .flagged-row { background: ${PRINT_COLORS.flaggedRow} }

@@ -1,19 +1,16 @@
 import { extent } from 'd3-array';
 
+import { getVisibleWindow, type TimedBeat } from '@/lib/charts/beatWindow';
 import {
-  type BeatWindow,
   buildMedianBeatPath,
   getBeatSamples,
   type MedianBeatScales,
 } from '@/lib/charts/medianBeat';
 import type { Localizer } from '@/lib/i18n/localizer';
-import type { MedianBeat } from '@/types/analysis';
 
 import { type Calibration, type EcgPaperSize, layoutEcgPaper } from './ecgPaper';
 import { markup, type Markup } from '../layout/markup';
 import type { Block } from '../layout/pagination';
-
-export type PanelBeat = MedianBeat & { medianRrMs: number | null };
 
 /** One scale for all the beats that are compared. */
 export type BeatPanelScale = Calibration & EcgPaperSize & MedianBeatScales;
@@ -34,23 +31,8 @@ const TOP_MARGIN_MM = 1;
 const BRACKET_HEIGHT_MM = 4;
 const BRACKET_RISE_MM = 7;
 
-/** The cardiac cycle around the R peak, as shares of RR, and its length at slow rates. */
-const CYCLE_BEFORE_R = 0.35;
-const CYCLE_AFTER_R = 0.65;
-const MAX_CYCLE_MS = 950;
-const MARKER_MARGIN_MS = 50;
-
-/** Leaves out the neighbouring beats that the template holds at fast rates, but never a marker. */
-function getVisibleWindow({ markers, medianRrMs }: PanelBeat): BeatWindow {
-  const cycleMs = Math.min(medianRrMs ?? MAX_CYCLE_MS, MAX_CYCLE_MS);
-  return {
-    fromMs: Math.min(-CYCLE_BEFORE_R * cycleMs, (markers.pOn ?? 0) - MARKER_MARGIN_MS),
-    toMs: Math.max(CYCLE_AFTER_R * cycleMs, (markers.tEnd ?? 0) + MARKER_MARGIN_MS),
-  };
-}
-
 /** Returns the largest round speed and gain at which each of `beats` fits whole in `size`. */
-export function fitBeatPanelScale(beats: PanelBeat[], size: EcgPaperSize): BeatPanelScale {
+export function fitBeatPanelScale(beats: TimedBeat[], size: EcgPaperSize): BeatPanelScale {
   const samples = beats.flatMap((beat) => getBeatSamples(beat, getVisibleWindow(beat)));
   const [fromS = 0, toS = 0] = extent(samples, ({ timeMs }) => timeMs / 1000);
   const [minMv = 0, maxMv = 0] = extent(samples, ({ valueUv }) => valueUv / 1000);
@@ -75,7 +57,7 @@ export function fitBeatPanelScale(beats: PanelBeat[], size: EcgPaperSize): BeatP
 
 function renderQtBracket(
   { t, formatNumber }: Localizer,
-  { markers: { qrsOn, tEnd } }: PanelBeat,
+  { markers: { qrsOn, tEnd } }: TimedBeat,
   { getX, getY, heightMm }: BeatPanelScale,
 ): Markup | null {
   if (qrsOn === null || tEnd === null) return null;
@@ -92,7 +74,7 @@ function renderQtBracket(
 
 export function layoutBeatPanel(
   localizer: Localizer,
-  beat: PanelBeat,
+  beat: TimedBeat,
   scale: BeatPanelScale,
 ): Block {
   return layoutEcgPaper(scale, () => [

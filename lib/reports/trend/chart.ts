@@ -3,7 +3,7 @@ import { formatNoteMarker } from '@/lib/charts/noteMarkers';
 import { layoutTrendChart, type TrendChartLayout } from '@/lib/charts/trendChart';
 import type { DateStyle } from '@/lib/i18n/formatters';
 
-import { measureDatePt, type Series, type TrendModel } from './model';
+import type { Series, TrendModel } from './model';
 import { markup, type Markup } from '../layout/markup';
 import type { Block } from '../layout/pagination';
 
@@ -23,7 +23,7 @@ const TICK_LENGTH_PT = 2.5;
 const NOTE_MARKER_SIZE_PT = 9.5;
 const MIN_VALUE_TICK_SPACING_PT = 13;
 /** The distance between time ticks, as a multiple of the widest label. */
-const TIME_TICK_SPACING_RATIO = 1.35;
+const TIME_TICK_SPACING_RATIO = 1.25;
 /** From the middle of a label's digits to their baseline. */
 const LABEL_BASELINE_OFFSET_PT = 2.4;
 
@@ -93,9 +93,7 @@ function renderPlot(model: TrendModel, series: Series, options: ChartOptions): M
     height: bottom - top,
   };
   const labelStyles: DateStyle[] = ['time', options.dayStyle, 'monthYear'];
-  const labelWidthPt = Math.max(
-    ...labelStyles.map((style) => measureDatePt(model, style, 'caption')),
-  );
+  const labelWidthPt = Math.max(...labelStyles.map(model.measureDatePt));
   const layout = layoutTrendChart({
     readings: series.readings,
     threshold: series.threshold,

@@ -1,4 +1,4 @@
-import { measureDatePt, type TrendModel } from './model';
+import type { TrendModel } from './model';
 import { markup, type Markup } from '../layout/markup';
 import { CELL_PADDING_PT, type TableColumn } from '../layout/table';
 import { measureTextPt, TEXT_STYLES } from '../layout/text';
@@ -9,8 +9,8 @@ export interface DateColumn extends TableColumn {
 
 /** Returns a column for the date and the time, side by side or on two lines. */
 export function createDateColumn(model: TrendModel, lineCount: 1 | 2 = 1): DateColumn {
-  const datePt = measureDatePt(model, model.dateStyle, 'cell');
-  const timePt = measureDatePt(model, 'time', 'cell');
+  const datePt = model.measureDatePt(model.dateStyle);
+  const timePt = model.measureDatePt('time');
   const textWidthPt =
     lineCount === 1 ? datePt + measureTextPt(' ', 'cell') + timePt : Math.max(datePt, timePt);
   return {

@@ -1,4 +1,4 @@
-import { max, range } from 'd3-array';
+import { range } from 'd3-array';
 import { isSameYear } from 'date-fns/isSameYear';
 
 import { hasWeeklyLine, isDensePeriod } from '@/lib/charts/trendChart';
@@ -9,7 +9,7 @@ import { type MeasureStatistics, summarizeReadings } from '@/lib/trends/statisti
 import { getTrendTimeRange } from '@/lib/trends/timeRange';
 import type { RecordingFilters, RecordingSummary, TimeRange } from '@/types/recording';
 
-import { measureTextPt, type TextStyleName } from '../layout/text';
+import { measureTextPt } from '../layout/text';
 import { listParameters, type Parameter } from '../parts/parameters';
 import type { RenderSettings, TrendSelection } from '../types';
 
@@ -31,6 +31,8 @@ export interface TrendModel extends RenderSettings {
   timeRange: TimeRange;
   /** Includes the year unless every recording is from the year of the report. */
   dateStyle: DateStyle;
+  /** Returns the width that any date in a style needs in a table cell. */
+  measureDatePt: (dateStyle: DateStyle) => number;
   /** False with fewer than two readable recordings, which leave nothing to chart. */
   hasTrend: boolean;
   isDense: boolean;
@@ -49,6 +51,17 @@ function createSeries(
     readings.push({ recording, value, rangeSide: parameter.getRangeSide(recording.outOfRange) });
   }
   return { ...parameter, ...summarizeReadings(readings, filters) };
+}
+
+function createDateMeasurer({ localizer }: RenderSettings): TrendModel['measureDatePt'] {
+  const sampleDates = range(12).map((month) => new Date(2028, month, 28, month % 2 ? 10 : 22, 58));
+  const widthsPt: Partial<Record<DateStyle, number>> = {};
+  return (dateStyle) =>
+    (widthsPt[dateStyle] ??= Math.max(
+      ...sampleDates.map((date) =>
+        measureTextPt(localizer.formatDate(date.getTime(), dateStyle), 'cell'),
+      ),
+    ));
 }
 
 export function createTrendModel(selection: TrendSelection, settings: RenderSettings): TrendModel {
@@ -74,19 +87,9 @@ export function createTrendModel(selection: TrendSelection, settings: RenderSett
     heartRate,
     timeRange,
     dateStyle: isCurrentYear ? 'dayMonth' : 'date',
+    measureDatePt: createDateMeasurer(settings),
     hasTrend: heartRate.readings.length > 1,
     isDense,
     hasWeeklyLine: isDense && hasWeeklyLine(timeRange),
   };
-}
-
-/** Returns the width that any date in `dateStyle` needs, without formatting every recording's. */
-export function measureDatePt(
-  { localizer }: TrendModel,
-  dateStyle: DateStyle,
-  styleName: TextStyleName,
-): number {
-  const sampleDates = range(12).map((month) => new Date(2028, month, 28, month % 2 ? 10 : 22, 58));
-  const texts = sampleDates.map((date) => localizer.formatDate(date.getTime(), dateStyle));
-  return max(texts, (text) => measureTextPt(text, styleName)) as number;
 }

@@ -143,8 +143,12 @@ export const ECG_CASES: Record<string, ReportCase> = {
     { quality: 'unreadable', recording: { sampleRateHz: null, durationS: 0 } },
   ]),
   'awkward notes': createEcgCase(AWKWARD_NOTES.map((notes) => ({ notes, durationS: 10 }))),
-  'a crowded page': createEcgCase(
-    [{ quality: 'noisy', hrBpm: 104, edits: ALL_MARKERS_MOVED, notes: LONG_NOTE.slice(0, 420) }],
+  'crowded pages': createEcgCase(
+    [
+      { quality: 'noisy', hrBpm: 104, edits: ALL_MARKERS_MOVED, notes: LONG_NOTE.slice(0, 420) },
+      { pAmplitudeUv: 0, tAmplitudeUv: 0, durationS: 10, notes: LONG_NOTE },
+      { quality: 'unreadable', durationS: 10 },
+    ],
     LONG_HEADER_OPTIONS,
   ),
 };
