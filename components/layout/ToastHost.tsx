@@ -9,8 +9,8 @@ import { hideToast, useToastStore } from '@/lib/stores/toast';
 const MESSAGE_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 8000;
 
-/** Clears the tab bar and a footer with one row of buttons. */
-const BOTTOM_OFFSET_PT = 76;
+/** Clears the tab bar and a footer with one row of buttons above the disclaimer. */
+const BOTTOM_OFFSET_PT = 108;
 
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);

@@ -6,12 +6,14 @@ import { RecordingNotFound } from '@/components/detail/RecordingNotFound';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { QueryFallback } from '@/components/ui/QueryFallback';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useRecordingDetail } from '@/lib/hooks/useRecordings';
 
 /** Limits the back swipe to the screen's edge, where it cannot take over a marker drag. */
 const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export default function RecordingLayout(): ReactElement {
+  const { t } = useLocalizer();
   const { id } = useLocalSearchParams<{ id: string }>();
   const detailQuery = useRecordingDetail(id);
   const detail = detailQuery.data;
@@ -22,7 +24,7 @@ export default function RecordingLayout(): ReactElement {
         <DetailScreen key={id} detail={detail} />
       ) : (
         <>
-          <Header title="" />
+          <Header title={t('detail.fallbackTitle')} />
           {detail === null ? <RecordingNotFound /> : <QueryFallback queries={[detailQuery]} />}
         </>
       )}
