@@ -59,7 +59,7 @@ export function ConnectedContent({ status }: { status: WithingsStatus }): ReactE
           value={formatNumber(recordingCount)}
         />
       </ListSection>
-      <View className="mt-auto gap-2 pt-2">
+      <View className="gap-2 pt-2">
         <Button
           label={t('withings.syncNow')}
           isBusy={isImporting}

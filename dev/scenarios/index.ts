@@ -5,6 +5,7 @@ import { RECORDINGS_SCENARIOS } from './recordings';
 import type { Scenario } from './scenario';
 import { SETTINGS_SCENARIOS } from './settings';
 import { TRENDS_SCENARIOS } from './trends';
+import { WITHINGS_SCENARIOS } from './withings';
 
 const SCENARIOS: Record<string, Scenario | undefined> = {
   ...APP_SCENARIOS,
@@ -13,6 +14,7 @@ const SCENARIOS: Record<string, Scenario | undefined> = {
   ...EXPORT_SCENARIOS,
   ...TRENDS_SCENARIOS,
   ...DETAIL_SCENARIOS,
+  ...WITHINGS_SCENARIOS,
 };
 
 export function getScenario(name: string): Scenario {

@@ -5,6 +5,7 @@ import { RECORDINGS_STATES } from './recordings';
 import type { ScreenState } from './screenState';
 import { SETTINGS_STATES } from './settings';
 import { TRENDS_STATES } from './trends';
+import { WITHINGS_STATES } from './withings';
 
 export const SCREEN_STATES: ScreenState[] = [
   ...APP_STATES,
@@ -13,4 +14,5 @@ export const SCREEN_STATES: ScreenState[] = [
   ...EXPORT_STATES,
   ...TRENDS_STATES,
   ...DETAIL_STATES,
+  ...WITHINGS_STATES,
 ];
