@@ -16,7 +16,7 @@ import { useServiceMutation } from './useService';
 
 const IMPORT_MUTATION_KEY = ['import'];
 
-/** The list reloads after the first recording of an import, and then after each batch. */
+/** The list reloads after a source's first recording, after each batch and after its last one. */
 const RELOAD_BATCH_SIZE = 10;
 
 type StartImport = (trigger: ImportTrigger, callbacks?: { onSettled?: () => void }) => void;
@@ -28,9 +28,10 @@ export function useStartImport(): StartImport {
 
   function reportProgress(progress: ImportProgress): void {
     useImportStatus.setState({ progress });
-    if (progress.completedCount % RELOAD_BATCH_SIZE !== 1) return;
+    const isLast = progress.completedCount === progress.totalCount;
+    if (!isLast && progress.completedCount % RELOAD_BATCH_SIZE !== 1) return;
     for (const queryKey of [queryKeys.latestRecording, queryKeys.allRecordingPages]) {
-      void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+      void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: isLast });
     }
   }
 
