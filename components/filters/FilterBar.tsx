@@ -1,11 +1,10 @@
-import { isSameDay } from 'date-fns/isSameDay';
-import { isSameYear } from 'date-fns/isSameYear';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { formatDateRange } from '@/lib/i18n/datePhrases';
 import type { Localizer } from '@/lib/i18n/localizer';
 import type { RecordingFilters } from '@/types/recording';
 
@@ -17,13 +16,9 @@ interface FilterBarProps {
   onChange: (filters: RecordingFilters) => void;
 }
 
-function getDatesLabel({ t, formatDate }: Localizer, dates: RecordingFilters['dates']): string {
-  if (dates === 'all') return t('filters.allDates');
-  if (typeof dates === 'string') return t(`filters.periods.${dates}`);
-  const { from, to } = dates;
-  if (isSameDay(from, to)) return formatDate(to, 'date');
-  const fromStyle = isSameYear(from, to) ? 'dayMonth' : 'date';
-  return `${formatDate(from, fromStyle)} – ${formatDate(to, 'date')}`;
+function getDatesLabel(localizer: Localizer, dates: RecordingFilters['dates']): string {
+  if (typeof dates === 'object') return formatDateRange(localizer, dates);
+  return localizer.t(dates === 'all' ? 'filters.allDates' : `filters.periods.${dates}`);
 }
 
 /** Three chips that show `filters`, and the sheet that edits them. */

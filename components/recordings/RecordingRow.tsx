@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { SOURCE_ICONS } from '@/components/measures/sourceIcons';
+import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { mergeClasses } from '@/components/ui/mergeClasses';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -50,8 +51,9 @@ function RowTitle({ recording }: { recording: RecordingSummary }): ReactElement 
       : `${formatNumber(getMeasureValue(recording, 'HR'))}\u00a0${t(MEASURES.HR.unitKey)}`;
   return (
     <View className="max-w-full gap-0.5">
-      <View className="flex-row items-center gap-1.5">
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
         <Text className="shrink font-semibold">{formatDate(startedAt, 'weekdayDayMonth')}</Text>
+        {quality === 'noisy' && <Badge tone="warning" label={t('measures.quality.noisy')} />}
         {edited && <Icon icon={Pencil} color="mutedForeground" size={13} />}
       </View>
       <View className="flex-row items-center gap-1">

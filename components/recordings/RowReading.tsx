@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Quantity } from '@/components/measures/Quantity';
-import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { getMissingValueReason } from '@/lib/measures/labels';
@@ -15,7 +14,7 @@ import { RangeBadge } from './RangeBadge';
 
 const RANGE_SIDES: RangeSide[] = ['above', 'below'];
 
-/** The end of a list row: the QTc, then whatever qualifies it. */
+/** The end of a list row: the QTc or why it is missing, and the out-of-range measures. */
 export function RowReading({ recording }: { recording: RecordingSummary }): ReactElement {
   const { t } = useLocalizer();
   const qtcMs = getMeasureValue(recording, 'QTc');
@@ -36,9 +35,6 @@ export function RowReading({ recording }: { recording: RecordingSummary }): Reac
         ).map((measure) => t(MEASURES[measure].labelKey));
         return labels.length > 0 && <RangeBadge key={side} side={side} label={labels.join(', ')} />;
       })}
-      {recording.quality === 'noisy' && (
-        <Badge tone="warning" label={t('measures.quality.noisy')} />
-      )}
     </View>
   );
 }

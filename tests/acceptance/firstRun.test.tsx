@@ -122,7 +122,7 @@ describe('first run', () => {
 
     await renderApp(dependencies);
 
-    expect(screen.getByText('Bring in your Apple Watch ECGs')).toBeOnTheScreen();
+    expect(screen.getByText('Bring in the ECGs from your Apple Watch')).toBeOnTheScreen();
   });
 });
 
