@@ -33,6 +33,7 @@ function createState(
     name: `detail-${tabName}-${suffix}`,
     scenario: 'detail',
     path: `/recording/${DETAIL_RECORDING_ID}${tabName === 'signal' ? '' : `/${tabName}`}`,
+    reachState: (page) => page.getByLabel('Loading').last().waitFor({ state: 'hidden' }),
     ...overrides,
   };
 }

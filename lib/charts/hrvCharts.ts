@@ -30,7 +30,7 @@ export interface SpectrumBandLayout {
 const MIN_POINCARE_RADIUS_MS = 30;
 const POINCARE_PADDING_RATIO = 1.15;
 const BAR_WIDTH_RATIO = 0.8;
-const HISTOGRAM_TICK_COUNT = 2;
+const HISTOGRAM_TICK_COUNT = 3;
 
 /** Lays out a square plot with the same scale on both axes. */
 export function layoutPoincarePlot(
