@@ -36,7 +36,7 @@ const TICK_UNITS: TickUnit[] = [
     maxDurationMs: 3 * millisecondsInHour,
     dateStyle: 'time',
     listDates: eachMinuteOfInterval,
-    steps: [10, 15, 30, 60],
+    steps: [1, 2, 5, 10, 15, 30, 60],
     getOrdinal: (date) => date.getMinutes(),
   },
   {

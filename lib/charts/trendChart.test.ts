@@ -110,7 +110,7 @@ test('the nearer limit is shown even when every value is far from it', () => {
 });
 
 test('ticks within an hour fall on round minutes', () => {
-  const { timeTicks } = layoutReadings([createReading(0.01, 400)]);
+  const { timeTicks } = layoutReadings([createReading(0, 400), createReading(1 / 24, 400)]);
 
   expect(timeTicks.map(({ timestamp }) => new Date(timestamp).getMinutes())).toEqual([15, 30, 45]);
 });

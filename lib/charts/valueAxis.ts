@@ -22,6 +22,9 @@ interface ValueAxisOptions {
 
 /** A narrower axis would magnify measurement scatter of a few ms or bpm into a trend. */
 const MIN_VALUE_SPAN = 30;
+/** The reach is longer upward, because readers look for the distance to the upper limit. */
+const LIMIT_REACH_ABOVE = 90;
+const LIMIT_REACH_BELOW = 30;
 const VALUE_MARGIN_RATIO = 0.05;
 const TICK_STEPS = [10, 20, 25, 40, 50, 100, 200, 500, 1000];
 const MIN_INTERVAL_COUNT = 1.5;
@@ -29,7 +32,7 @@ const MAX_INTERVAL_COUNT = 5;
 /** A round tick closer to a limit than this share of `minTickSpacing` gives way to the limit. */
 const LIMIT_CLEARANCE_RATIO = 0.6;
 
-/** Covers every value, the nearer limit, and the other limit when it is close too. */
+/** Covers every value and the nearer limit. The other limit is included when it is within reach. */
 function getDomain(values: number[], limits: number[]): [number, number] {
   const [lowest = 0, highest = 0] = extent(values.length > 0 ? values : limits);
   const middle = (lowest + highest) / 2;
@@ -37,7 +40,7 @@ function getDomain(values: number[], limits: number[]): [number, number] {
   const visibleLimits = limits.filter(
     (limit) =>
       limit === nearestLimit ||
-      (limit >= lowest - MIN_VALUE_SPAN && limit <= highest + MIN_VALUE_SPAN),
+      (limit >= lowest - LIMIT_REACH_BELOW && limit <= highest + LIMIT_REACH_ABOVE),
   );
   const margin = (highest - lowest) * VALUE_MARGIN_RATIO;
   const start = Math.min(lowest - margin, ...visibleLimits);

@@ -143,7 +143,6 @@ function layoutRecordingPages(settings: RenderSettings, item: EcgReportItem): Pa
   const trace = createTrace(item);
   const findings = stackBlocks([
     layoutMeasurements(settings, item, CONTENT_WIDTH_PT),
-    createSpacer(3),
     layoutText(writeRemarks(settings, item), 'compact', CONTENT_WIDTH_PT),
     ...note.inlineBlocks,
   ]);
@@ -155,7 +154,7 @@ function layoutRecordingPages(settings: RenderSettings, item: EcgReportItem): Pa
     const caption = layoutTraceCaption(settings, item, isFirstPage);
     const findingsHeightPt = isFirstPage ? findings.heightPt + SECTION_GAP_PT : 0;
     const availablePt = contentHeightPt - header.heightPt - findingsHeightPt - caption.heightPt;
-    const strips = layoutStrips(settings.localizer, trace, pageIndex, availablePt);
+    const strips = layoutStrips(settings.localizer, trace, pageIndex, Math.floor(availablePt));
     return { header, blocks: [...blocks, stackBlocks([strips, caption])] };
   });
   return [...tracePages, ...note.pages];

@@ -30,7 +30,7 @@ test.each([
   [[{ hrBpm: 58 }, { hrBpm: 74 }], 'Heart rate was 58–74 bpm.'],
   [
     [{ qrsMs: 130 }, 400],
-    'QRS was outside its set range in 1 of 2 recordings. Every measured P and QT was inside',
+    'QRS was above the set range of 70–120 ms in 1 of 2 recordings. Every measured P and QT was inside',
   ],
   [[{ pAmplitudeUv: 0, ...NO_T_WAVE }], 'Every measured QRS was inside its set range.'],
   [[400, NO_T_WAVE, { quality: 'unreadable' }], 'QTc could not be measured in 2 of 3 recordings.'],

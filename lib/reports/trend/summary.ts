@@ -48,16 +48,35 @@ function describeLatestQtc({
   return sentences;
 }
 
-function describeQtcRange({ qtc, localizer }: TrendModel): Sentence[] {
-  const { threshold, readings, aboveCount: above, belowCount: below } = qtc;
+/** Returns one sentence for each side of the set range on which `series` has values. */
+function describeOutOfRange({ localizer }: TrendModel, series: Series): Sentence[] {
+  const { key, threshold, readings, aboveCount, belowCount } = series;
+  if (!threshold) return [];
+  const values = {
+    measure: localizer.t(`measures.labels.${key}`),
+    range: formatNumberRange(localizer, threshold.minMs, threshold.maxMs),
+  };
+  const sides = [
+    { side: 'above', part: aboveCount },
+    { side: 'below', part: belowCount },
+  ] as const;
+  return sides
+    .filter(({ part }) => part > 0)
+    .map(({ side, part }) =>
+      readings.length === 1
+        ? [`single.${side}`, values]
+        : [side, { ...values, part, count: readings.length }],
+    );
+}
+
+function describeQtcRange(model: TrendModel): Sentence[] {
+  const { threshold, readings } = model.qtc;
   if (readings.length === 0) return [];
   if (!threshold) return [['noRange']];
-
-  const range = formatNumberRange(localizer, threshold.minMs, threshold.maxMs);
-  if (readings.length === 1) return [[`single.${readings[0].rangeSide ?? 'inside'}`, { range }]];
-  const values = { range, above, below, count: readings.length };
-  const sides = (['above', 'below'] as const).filter((side) => values[side] > 0);
-  return sides.length > 0 ? sides.map((side) => [side, values]) : [['inside', { range }]];
+  const sentences = describeOutOfRange(model, model.qtc);
+  if (sentences.length > 0) return sentences;
+  const range = formatNumberRange(model.localizer, threshold.minMs, threshold.maxMs);
+  return [[readings.length === 1 ? 'single.inside' : 'inside', { range }]];
 }
 
 function describeHighestQtc({
@@ -89,20 +108,12 @@ function describeHeartRate({ heartRate: { lowest, highest }, localizer }: TrendM
   return [['heartRate', { range: formatNumberRange(localizer, lowest.value, highest.value) }]];
 }
 
-function describeOtherRanges({ series }: TrendModel): Sentence[] {
-  const checked = series.filter(
+function describeOtherRanges(model: TrendModel): Sentence[] {
+  const checked = model.series.filter(
     ({ threshold, isPrimary, latest }) => threshold && !isPrimary && latest,
   );
-  const countOutside = ({ aboveCount, belowCount }: Series): number => aboveCount + belowCount;
-  const sentences = checked.filter(countOutside).map((measure): Sentence => [
-    measure.readings.length === 1 ? 'single.outside' : 'outside',
-    {
-      measure: measure.shortLabel,
-      outside: countOutside(measure),
-      count: measure.readings.length,
-    },
-  ]);
-  const inside = checked.filter((measure) => countOutside(measure) === 0);
+  const sentences = checked.flatMap((series) => describeOutOfRange(model, series));
+  const inside = checked.filter(({ aboveCount, belowCount }) => aboveCount + belowCount === 0);
   if (inside.length === 0) return sentences;
   const [first, second = '', third = ''] = inside.map(({ shortLabel }) => shortLabel);
   return [...sentences, [INSIDE_RANGE_KEYS[inside.length - 1], { first, second, third }]];
