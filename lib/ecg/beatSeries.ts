@@ -3,8 +3,8 @@ import { pairs } from 'd3-array';
 import type { BeatSeries } from '@/types/analysis';
 
 import type { Gap } from './gaps';
+import { computeMedian } from './median';
 import type { RPeak } from './rPeaks';
-import { computeMedian } from './statistics';
 
 export const MAX_RR_DEVIATION = 0.2;
 /** A gap this short cannot hide a QRS complex, so the RR interval across it is still known. */

@@ -1,8 +1,8 @@
 import { greatest, pairs, range } from 'd3-array';
 
+import { computeMedian } from './median';
 import { computeQrsEnergy, ENERGY_DECIMATION } from './qrsEnergy';
 import { toSampleCount } from './resample';
-import { computeMedian } from './statistics';
 
 interface Candidate {
   sampleIndex: number;

@@ -1,14 +1,8 @@
 import { pairs } from 'd3-array';
 
+import { computeMedian, computeMedianWaveforms } from './median';
 import { SAMPLE_PERIOD_MS, toSampleCount } from './resample';
-import {
-  computeMedian,
-  computeMedianWaveform,
-  findMaxIndex,
-  findMinIndex,
-  fitWaveform,
-  interpolateExtremumIndex,
-} from './statistics';
+import { findMaxIndex, findMinIndex, fitWaveform, interpolateExtremumIndex } from './statistics';
 
 export interface RPeak {
   /** From the start of the recording, interpolated between samples. */
@@ -58,7 +52,7 @@ function findDominantShape(samplesUv: Float64Array, qrsIndices: number[]): Domin
   const waveformsUv = sinusIndices.map((qrsIndex) =>
     getQrsWaveform(samplesUv, findDeflectionIndex(samplesUv, qrsIndex, polarity)),
   );
-  return { polarity, waveformUv: computeMedianWaveform(waveformsUv) };
+  return { polarity, waveformUv: computeMedianWaveforms(waveformsUv).medianUv };
 }
 
 function listLocalExtrema(samplesUv: Float64Array, qrsIndex: number, polarity: number): number[] {

@@ -4,7 +4,7 @@ import { createEmptyDelineation } from './delineation/delineateTemplate';
 import { computeIntervals } from './intervals';
 
 /** Raise this whenever a change can alter a result: stored recordings are then recomputed. */
-export const ANALYSIS_VERSION = 1;
+export const ANALYSIS_VERSION = 2;
 
 export function createUnreadableResult(reason: UnreadableReason): EcgResult {
   const delineation = createEmptyDelineation([]);

@@ -1,16 +1,13 @@
 import type { BeatSeries } from '@/types/analysis';
 
 import { MAX_RR_DEVIATION } from './beatSeries';
+import { computeMedianWaveforms } from './median';
 import { toSampleCount } from './resample';
 import type { RPeak } from './rPeaks';
-import { computeMedianWaveform } from './statistics';
 
-export interface Template {
-  /** The median beat. Its R peak is at `R_PEAK_INDEX`. */
-  medianUv: Float64Array;
-  /** The medians of the even and of the odd beats: two independent views of the same beat. */
-  halvesUv: Float64Array[];
-  /** Every beat of the dominant shape, on the same time axis. */
+/** Every waveform has its R peak at `R_PEAK_INDEX`. */
+export interface Template extends MedianWaveforms {
+  /** The single beats of the dominant shape. */
   beatsUv: Float64Array[];
 }
 
@@ -64,14 +61,26 @@ function subtractWander(beatUv: Float64Array, wanderUv: Float64Array): Float64Ar
   return outputUv;
 }
 
-/** Removes each beat's slow deviation from the others. What the beats share is left unchanged. */
-function alignBaselines(beatsUv: Float64Array[]): Float64Array[] {
+function subtractLevels(levelsUv: Float64Array, referenceUv: Float64Array): Float64Array {
+  return levelsUv.map((levelUv, index) => levelUv - referenceUv[index]);
+}
+
+/** Takes the medians after removing each beat's slow deviation from what the beats share. */
+function computeAlignedMedians(beatsUv: Float64Array[]): MedianWaveforms {
   const blockMeansUv = beatsUv.map(computeBlockMeans);
-  const sharedMeansUv = computeMedianWaveform(blockMeansUv);
-  return beatsUv.map((beatUv, beatIndex) => {
-    const wanderUv = blockMeansUv[beatIndex].map((meanUv, index) => meanUv - sharedMeansUv[index]);
-    return subtractWander(beatUv, wanderUv);
-  });
+  const sharedMeans = computeMedianWaveforms(blockMeansUv);
+  const { medianUv, halvesUv } = computeMedianWaveforms(
+    beatsUv.map((beatUv, index) =>
+      subtractWander(beatUv, subtractLevels(blockMeansUv[index], sharedMeans.medianUv)),
+    ),
+  );
+  return {
+    medianUv,
+    // Each half gets its own slow content back. Otherwise both would repeat a slow artefact.
+    halvesUv: halvesUv.map((halfUv, index) =>
+      subtractWander(halfUv, subtractLevels(sharedMeans.medianUv, sharedMeans.halvesUv[index])),
+    ),
+  };
 }
 
 /**
@@ -92,12 +101,5 @@ export function buildTemplate(
   // A very irregular rhythm has too few regular beats, so its template uses all of them.
   const regularBeatsUv = cutBeats(filteredUv, listRegularPeaks(peaks, beats, medianRrMs));
   const hasRegularBeats = regularBeatsUv.length >= MIN_TEMPLATE_BEAT_COUNT;
-  const alignedUv = alignBaselines(hasRegularBeats ? regularBeatsUv : beatsUv);
-  return {
-    medianUv: computeMedianWaveform(alignedUv),
-    halvesUv: [0, 1].map((parity) =>
-      computeMedianWaveform(alignedUv.filter((_, index) => index % 2 === parity)),
-    ),
-    beatsUv,
-  };
+  return { ...computeAlignedMedians(hasRegularBeats ? regularBeatsUv : beatsUv), beatsUv };
 }

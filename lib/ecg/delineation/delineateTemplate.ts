@@ -1,7 +1,7 @@
 import type { MedianBeat, MissingWaveReasons } from '@/types/analysis';
 
+import { computeMedian } from '../median';
 import { ANALYSIS_RATE_HZ, SAMPLE_PERIOD_MS } from '../resample';
-import { computeMedian } from '../statistics';
 import { R_PEAK_INDEX, TEMPLATE_START_MS, type Template } from '../template';
 import { findPWave } from './pWave';
 import { findQrsBounds, measurePrLevelUv } from './qrsComplex';

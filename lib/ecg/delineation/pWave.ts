@@ -1,7 +1,8 @@
 import type { MissingWaveReasons } from '@/types/analysis';
 
+import { computeMedian } from '../median';
 import { SAMPLE_PERIOD_MS, toSampleCount } from '../resample';
-import { computeMedian, findMaxIndex, interpolateExtremumIndex } from '../statistics';
+import { findMaxIndex, interpolateExtremumIndex } from '../statistics';
 import type { Template } from '../template';
 import { computeLocalMean, smoothSegment, type Direction, type WaveBounds } from './waveform';
 
@@ -16,7 +17,8 @@ const P_SMOOTHING_HZ = 20;
 const SMOOTHING_SPREAD_MS = 6;
 
 const MAX_PR_LENGTH = toSampleCount(360);
-const MIN_PEAK_TO_QRS_LENGTH = toSampleCount(28);
+/** Even an accessory pathway conducts no faster, so a nearer deflection did not start this beat. */
+const MIN_PR_LENGTH = toSampleCount(80);
 const PROMINENCE_RADIUS = toSampleCount(80);
 const MIN_PROMINENCE_UV = 15;
 /** Long enough to reach the baseline even from the far peak of a notched wave. */
@@ -86,7 +88,7 @@ export function findPWave(
   if (endIndex - startIndex < MIN_P_LENGTH) return 'notFound';
 
   const levelsUv = smoothSegment(template.medianUv, startIndex, endIndex, P_SMOOTHING_HZ);
-  const peak = findPeak(levelsUv, startIndex, endIndex - MIN_PEAK_TO_QRS_LENGTH);
+  const peak = findPeak(levelsUv, startIndex, endIndex);
   if (!peak) return 'notFound';
 
   const bounds = {
@@ -95,5 +97,6 @@ export function findPWave(
   };
   const length = bounds.endIndex - bounds.onsetIndex;
   if (length < MIN_P_LENGTH || length > MAX_P_LENGTH) return 'notFound';
+  if (qrs.onsetIndex - bounds.onsetIndex < MIN_PR_LENGTH) return 'notFound';
   return isRepeatable(template.beatsUv, peak, bounds) ? bounds : 'notRepeatable';
 }

@@ -1,5 +1,6 @@
+import { computeMedian } from '../median';
 import { SAMPLE_PERIOD_MS, toSampleCount } from '../resample';
-import { computeMedian, findMaxIndex } from '../statistics';
+import { findMaxIndex } from '../statistics';
 import { R_PEAK_INDEX } from '../template';
 import { differentiateWaveform, smoothGaussian, type Direction, type WaveBounds } from './waveform';
 

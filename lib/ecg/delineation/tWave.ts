@@ -11,24 +11,34 @@ import { differentiateWaveform, smoothSegment, type WaveBounds } from './wavefor
 /** The fractional index of T end in the template, or the reason why there is none. */
 type TEnd = number | NonNullable<MissingWaveReasons['t']>;
 
+interface SearchRange {
+  /** The segment between this QRS complex and the next. */
+  startIndex: number;
+  endIndex: number;
+  /** Where a limb of the T wave can be steepest. A later limb belongs to the next P wave. */
+  earliestLimbIndex: number;
+  latestLimbIndex: number;
+}
+
 const T_SMOOTHING_HZ = 12;
 const QRS_CLEARANCE = toSampleCount(12);
 
-// The last limb of T is steepest between these times after QRS onset. A later one is the next P's.
 const EARLIEST_LIMB_DELAY = toSampleCount(200);
 const LATEST_LIMB_RR_RATIO = 0.7;
 
-const MIN_T_HEIGHT_UV = 40;
+const MIN_T_HEIGHT_UV = 35;
 /** A later wave that is this many times taller may be the real T wave. */
 const MAX_LATER_HEIGHT_RATIO = 2;
 const MAX_P_HEIGHT_UV = 200;
 /** The last limb must end this near the baseline, as a share of the height of the wave. */
-const MAX_OVERSHOOT_RATIO = 0.7;
+const MAX_OVERSHOOT_RATIO = 0.8;
 
 /** A limb this far after the strongest must be as strong to belong to T; a nearer one, pro rata. */
 const SECOND_LOBE_DISTANCE = toSampleCount(160);
 /** Half a millimetre on paper. An adjacent lobe this tall counts however large the first one is. */
 const VISIBLE_LOBE_UV = 50;
+/** A slower return is the recorder's own high-pass filter recovering from the T wave. */
+const MIN_LOBE_SLOPE_RATIO = 0.3;
 const MAX_END_SLOPE_RATIO = 0.8;
 const MAX_HALF_DISAGREEMENT = toSampleCount(60);
 
@@ -38,6 +48,10 @@ function getStrength({ slope, returnUv }: Limb): number {
 
 function getMaxHeightUv(limbs: Limb[]): number {
   return Math.max(0, ...limbs.map(({ heightUv }) => heightUv));
+}
+
+function isDistinctLobe(limb: Limb, strongestLimb: Limb): boolean {
+  return limb.returnUv > VISIBLE_LOBE_UV && limb.slope > MIN_LOBE_SLOPE_RATIO * strongestLimb.slope;
 }
 
 /**
@@ -50,7 +64,7 @@ function selectTWaveLimbs(limbs: Limb[]): Limb[] {
   const lastIndex = limbs.findLastIndex((limb, index) => {
     const distance = limb.steepestIndex - strongestLimb.steepestIndex;
     const isAdjacent = limbs[index - 1] === strongestLimb && distance < SECOND_LOBE_DISTANCE;
-    if (isAdjacent && limb.returnUv > VISIBLE_LOBE_UV) return true;
+    if (isAdjacent && isDistinctLobe(limb, strongestLimb)) return true;
     return getStrength(limb) / getStrength(strongestLimb) >= distance / SECOND_LOBE_DISTANCE;
   });
   return limbs.slice(0, lastIndex + 1);
@@ -79,37 +93,44 @@ function findRejectionReason(limbs: Limb[], laterLimbs: Limb[]): MissingWaveReas
   return overshootUv > MAX_OVERSHOOT_RATIO * heightUv ? 'notRepeatable' : null;
 }
 
-function findTEndOfBeat(beatUv: Float64Array, qrs: WaveBounds, rrLength: number): TEnd {
+function getSearchRange(qrs: WaveBounds, rrLength: number, templateLength: number): SearchRange {
   const startIndex = Math.ceil(qrs.endIndex) + QRS_CLEARANCE;
-  const endIndex = Math.min(beatUv.length, Math.floor(qrs.onsetIndex + rrLength)) - QRS_CLEARANCE;
-  const earliestIndex = Math.max(startIndex, Math.ceil(qrs.onsetIndex) + EARLIEST_LIMB_DELAY);
-  const latestIndex = qrs.onsetIndex + LATEST_LIMB_RR_RATIO * rrLength;
-  if (earliestIndex >= latestIndex) return 'overlapsNextBeat';
+  return {
+    startIndex,
+    endIndex: Math.min(templateLength, Math.floor(qrs.onsetIndex + rrLength)) - QRS_CLEARANCE,
+    earliestLimbIndex: Math.max(startIndex, Math.ceil(qrs.onsetIndex) + EARLIEST_LIMB_DELAY),
+    latestLimbIndex: qrs.onsetIndex + LATEST_LIMB_RR_RATIO * rrLength,
+  };
+}
 
-  const levelsUv = smoothSegment(beatUv, startIndex, endIndex, T_SMOOTHING_HZ);
+function findTEndOfBeat(beatUv: Float64Array, qrs: WaveBounds, range: SearchRange): TEnd {
+  const levelsUv = smoothSegment(beatUv, range.startIndex, range.endIndex, T_SMOOTHING_HZ);
   const slopes = differentiateWaveform(levelsUv);
-  const baselineUv = measurePrLevelUv(beatUv, qrs);
-  const allLimbs = listLimbs({ levelsUv, slopes, baselineUv }, earliestIndex, endIndex);
+  const wave = { levelsUv, slopes, baselineUv: measurePrLevelUv(beatUv, qrs) };
+  const allLimbs = listLimbs(wave, range.earliestLimbIndex, range.endIndex);
   const limbs = selectTWaveLimbs(
-    allLimbs.filter(({ steepestIndex }) => steepestIndex < latestIndex),
+    allLimbs.filter((limb) => limb.steepestIndex < range.latestLimbIndex),
   );
   const rejectionReason = findRejectionReason(limbs, allLimbs.slice(limbs.length));
   if (rejectionReason) return rejectionReason;
 
   const tEndIndex = findWaveEndIndex(slopes, limbs);
-  return tEndIndex < endIndex ? tEndIndex : 'overlapsNextBeat';
+  return tEndIndex < range.endIndex ? tEndIndex : 'overlapsNextBeat';
 }
 
 /**
- * Finds T end by a slope threshold on the last limb of the T wave. The tangent method reads shorter
- * than cardiologists do. A wrong QT is worse than none, so the odd and the even beats must each
- * give the same end.
+ * Finds T end by a slope threshold on the last limb of the T wave, since the tangent method reads
+ * shorter than cardiologists do. A wrong QT is worse than none, so the odd and the even beats must
+ * each give the same end.
  */
 export function findTEnd(template: Template, qrs: WaveBounds, rrLength: number): TEnd {
-  const tEnd = findTEndOfBeat(template.medianUv, qrs, rrLength);
+  const range = getSearchRange(qrs, rrLength, template.medianUv.length);
+  if (range.earliestLimbIndex >= range.latestLimbIndex) return 'overlapsNextBeat';
+
+  const tEnd = findTEndOfBeat(template.medianUv, qrs, range);
   if (typeof tEnd !== 'number') return tEnd;
   const isRepeatable = template.halvesUv.every((halfUv) => {
-    const halfTEnd = findTEndOfBeat(halfUv, qrs, rrLength);
+    const halfTEnd = findTEndOfBeat(halfUv, qrs, range);
     return typeof halfTEnd === 'number' && Math.abs(halfTEnd - tEnd) <= MAX_HALF_DISAGREEMENT;
   });
   return isRepeatable ? tEnd : 'notRepeatable';
