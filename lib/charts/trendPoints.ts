@@ -21,7 +21,7 @@ export type TrendPoint = TrendValue & Point;
 /** One path per kind, plus the rings around edited readings. */
 export type PointPaths = Record<PointKind | 'edited', string>;
 
-const DIAMOND_RADIUS_RATIO = 1.4;
+const DIAMOND_RADIUS_RATIO = 1.6;
 export const EDITED_RING_RADIUS_RATIO = 2.1;
 
 function getPointKind(reading: Reading): PointKind {

@@ -42,9 +42,10 @@ sup { font-size: 75%; line-height: 0; font-weight: 400; color: ${COLORS.mutedFor
   vertical-align: top; font-size: 6.5pt; font-weight: 700; line-height: 9pt;
   color: ${COLORS.card}; background: ${COLORS.foreground} }`;
 
+/** The footer is positioned, because WebKit moves the last item of a flex column to a new page. */
 const BLOCK_CSS = `
 section + section { margin-top: ${SECTION_GAP_PT}pt }
-main { flex: 1; min-height: 0 }
+footer { position: absolute; bottom: 0; width: 100% }
 .columns { display: flex; justify-content: space-between }
 .columns > div { flex: none }
 .bottom { align-items: flex-end }
@@ -69,7 +70,7 @@ td { padding: 0.75pt ${CELL_PADDING_PT / 2}pt; border-bottom: 0.75pt solid ${COL
 
 /** Trend charts are drawn in points. */
 const CHART_CSS = `
-svg { display: block; direction: ltr; overflow: visible; stroke-linejoin: round }
+svg { display: block; direction: ltr; overflow: visible; stroke-linejoin: round; text-rendering: auto }
 svg text { text-anchor: middle; unicode-bidi: plaintext; fill: ${COLORS.mutedForeground} }
 .chart { fill: none; font-size: ${TEXT_STYLES.caption.fontSizePt}px }
 .chart .value-tick { text-anchor: end; unicode-bidi: embed }
@@ -127,7 +128,7 @@ body { font-family: Inter, sans-serif; color: ${COLORS.foreground}; background: 
 .page { width: ${widthPt}pt; height: ${heightPt - PAGE_HEIGHT_ALLOWANCE_PT}pt; overflow: hidden;
   padding: ${PAGE_MARGIN_TOP_PT}pt ${(widthPt - contentWidthPt) / 2}pt ${PAGE_MARGIN_BOTTOM_PT}pt }
 .page + .page { break-before: page }
-.page > div { display: flex; flex-direction: column; height: 100% }`;
+.page > div { position: relative; height: 100% }`;
 }
 
 export function buildStyleSheet(

@@ -82,14 +82,13 @@ export function getContentHeightPt(settings: RenderSettings, frame: PageFrame): 
 }
 
 /** `max-height` holds each block to the height that pagination reserved for it. */
-function renderPage({ header, blocks }: Page, footer: Block): Markup {
+function renderPage({ header, blocks }: Page, contentHeightPt: number, footer: Block): Markup {
   const sections = blocks.map(
     (block) => markup`<section style="max-height:${block.heightPt}pt">${block.render()}</section>`,
   );
   return markup`
     <div class="page"><div>
-      <header>${header.render()}</header>
-      <main>${sections}</main>
+      <main style="height:${contentHeightPt}pt"><header>${header.render()}</header>${sections}</main>
       <footer>${footer.render()}</footer>
     </div></div>`;
 }
@@ -101,8 +100,13 @@ export function renderDocument(
 ): RenderedReport {
   const { title, pages, pageSize, contentWidthPt } = layout;
   const { language, isRtl } = settings.localizer;
+  const contentHeightPt = getContentHeightPt(settings, layout);
   const body = pages.map((page, index) =>
-    renderPage(page, layoutFooter(settings, contentWidthPt, index + 1, pages.length)),
+    renderPage(
+      page,
+      contentHeightPt,
+      layoutFooter(settings, contentWidthPt, index + 1, pages.length),
+    ),
   );
   const root = markup`
     <!DOCTYPE html>

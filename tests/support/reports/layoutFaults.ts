@@ -7,7 +7,7 @@ function inspectPages(): string[] {
   document.querySelectorAll('.page').forEach((page, pageIndex) => {
     const prefix = `page ${pageIndex + 1}:`;
 
-    for (const box of page.querySelectorAll('.page > div, main, section')) {
+    for (const box of page.querySelectorAll('main, section')) {
       const excessPx = box.scrollHeight - box.clientHeight;
       if (excessPx > TOLERANCE_PX) {
         faults.push(
@@ -15,6 +15,12 @@ function inspectPages(): string[] {
         );
       }
     }
+
+    const [main, footer] = [...page.querySelectorAll('main, footer')].map((box) =>
+      box.getBoundingClientRect(),
+    );
+    if (main.bottom > footer.top + TOLERANCE_PX)
+      faults.push(`${prefix} the footer covers the content`);
 
     const walker = document.createTreeWalker(page, NodeFilter.SHOW_TEXT);
     const range = document.createRange();
