@@ -1,7 +1,7 @@
 import type { BeatSeries } from '@/types/analysis';
 
 import { MAX_RR_DEVIATION } from './beatSeries';
-import { computeMedianWaveforms } from './median';
+import { computeMedianWaveforms, type MedianWaveforms } from './median';
 import { toSampleCount } from './resample';
 import type { RPeak } from './rPeaks';
 
