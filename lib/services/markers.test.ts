@@ -11,6 +11,7 @@ test('reset restores the automatic values', async () => {
   const { dependencies, recordingId } = await createImportedHistory();
   const automatic = await getAnalysis(dependencies, recordingId);
   await setQtMs(dependencies, recordingId, 480);
+  dependencies.clock.now += 1000;
 
   await saveMarkers(dependencies, { recordingId, markers: null });
 

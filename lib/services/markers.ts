@@ -1,7 +1,7 @@
 import { getEditTime } from '@/lib/backup/merge';
 import { enqueueChange } from '@/lib/backup/queue';
 import { selectAnalysis, upsertAnalysis } from '@/lib/db/analyses';
-import { areMarkersValid } from '@/lib/ecg';
+import { areMarkersValid, MARKER_NAMES } from '@/lib/ecg';
 import type { Markers } from '@/types/analysis';
 import type { ServiceDependencies } from '@/types/dependencies';
 
@@ -29,6 +29,8 @@ export async function saveMarkers(
         `markers must be in order and inside the beat, got ${JSON.stringify(markers)}`,
       );
     }
+    const newMarkers = markers ?? analysis.automaticMarkers;
+    if (MARKER_NAMES.every((name) => newMarkers[name] === analysis.markers[name])) return;
     const updatedAt = getEditTime(now, analysis.markersUpdatedAt);
     await upsertAnalysis(sql, applyMarkers(analysis, markers, updatedAt));
     await evaluateRecordings(sql, { now, recordingId });
