@@ -33,7 +33,7 @@ export function FormScreen({
     <Screen>
       <Header title={headerTitle} />
       <ScrollContent className="gap-4 px-5 pt-7">
-        <View className="items-center pb-1">
+        <View className="items-center px-3 pb-1">
           <IconBadge icon={icon} tone={tone} isLarge />
           <Text role="heading" className="mt-3 text-center font-bold text-headline">
             {title}

@@ -4,13 +4,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { queryKeys } from '@/lib/hooks/queryKeys';
 import { useAccountStatus } from '@/lib/hooks/useAccountStatus';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useServiceQuery } from '@/lib/hooks/useService';
+import { useWithingsStatus } from '@/lib/hooks/useWithings';
 import { isSyncDue } from '@/lib/services/account/accountStatus';
-import { getSourceLink } from '@/lib/services/sourceLinks';
 import { useSyncStatus } from '@/lib/stores/syncStatus';
 
 /** Says that a backup or a Withings sync has to wait, for the network or for the user. */
@@ -19,13 +17,11 @@ export function OfflineBanner(): ReactElement | null {
   const isOnline = useIsOnline();
   const { data: status } = useAccountStatus();
   const failureReason = useSyncStatus((syncStatus) => syncStatus.failureReason);
-  const { data: withingsLink } = useServiceQuery(queryKeys.sourceLink('withings'), (dependencies) =>
-    getSourceLink(dependencies, 'withings'),
-  );
+  const { data: withingsStatus } = useWithingsStatus();
 
   const isActive = status?.state === 'active';
   const isQueueStuck = isActive && failureReason !== null && isSyncDue(status);
-  const needsNetwork = !isOnline && (isActive || withingsLink?.status === 'connected');
+  const needsNetwork = !isOnline && (isActive || withingsStatus?.state === 'connected');
   const needsUser =
     status?.state === 'locked' ||
     status?.state === 'consentRequired' ||

@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,9 +11,14 @@ import { Text } from '@/components/ui/Text';
 import { GROUP_SEPARATOR } from '@/lib/backup/recoveryCode';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
+/** Above this text scale, three groups no longer fit a row of a 320 pt screen. */
+const MAX_THREE_COLUMN_SCALE = 1.2;
+
 export function RecoveryCodeCard({ recoveryCode }: { recoveryCode: string }): ReactElement {
   const { t } = useLocalizer();
   const [isCopied, setIsCopied] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = fontScale > MAX_THREE_COLUMN_SCALE ? '45%' : '30%';
   const groups = recoveryCode.split(GROUP_SEPARATOR);
   const spelledCode = groups.map((group) => [...group].join(' ')).join(', ');
   return (
@@ -25,7 +30,7 @@ export function RecoveryCodeCard({ recoveryCode }: { recoveryCode: string }): Re
         className="flex-row flex-wrap gap-2"
       >
         {groups.map((group, index) => (
-          <View key={index} className="min-w-[30%] grow rounded-xl bg-muted px-2 py-3">
+          <View key={index} className="grow rounded-xl bg-muted py-3" style={{ flexBasis }}>
             <Text className="text-center font-semibold text-value tracking-wider">{group}</Text>
           </View>
         ))}

@@ -1,3 +1,4 @@
+import { createTestLogins } from '@/dev/account/testLogins';
 import { DEFAULT_PORTS, LOOPBACK_HOST } from '@/dev/backend/address';
 import { runForeground } from '@/dev/backend/runForeground';
 import { type Backend, startBackend } from '@/dev/backend/startBackend';
@@ -23,6 +24,7 @@ async function startOptionalBackend(host: string): Promise<Backend | null> {
   try {
     const backend = await startBackend({ host, ports: DEFAULT_PORTS });
     console.log(`Firebase emulators and Withings mock ready on ${host}. Log: ${backend.logFile}`);
+    await createTestLogins({ host, ports: DEFAULT_PORTS }).catch(console.warn);
     return backend;
   } catch (error) {
     console.warn(

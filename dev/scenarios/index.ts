@@ -1,3 +1,4 @@
+import { ACCOUNT_SCENARIOS } from './account';
 import { APP_SCENARIOS } from './app';
 import { DETAIL_SCENARIOS } from './detail';
 import { EXPORT_SCENARIOS } from './export';
@@ -8,6 +9,7 @@ import { TRENDS_SCENARIOS } from './trends';
 import { WITHINGS_SCENARIOS } from './withings';
 
 const SCENARIOS: Record<string, Scenario | undefined> = {
+  ...ACCOUNT_SCENARIOS,
   ...APP_SCENARIOS,
   ...RECORDINGS_SCENARIOS,
   ...SETTINGS_SCENARIOS,

@@ -1,3 +1,4 @@
+import { ACCOUNT_STATES } from './account';
 import { APP_STATES } from './app';
 import { DETAIL_STATES } from './detail';
 import { EXPORT_STATES } from './export';
@@ -8,6 +9,7 @@ import { TRENDS_STATES } from './trends';
 import { WITHINGS_STATES } from './withings';
 
 export const SCREEN_STATES: ScreenState[] = [
+  ...ACCOUNT_STATES,
   ...APP_STATES,
   ...RECORDINGS_STATES,
   ...SETTINGS_STATES,

@@ -80,8 +80,10 @@ export function replaceQueue(
 ): Promise<void> {
   return mutex.runExclusive(async () => {
     const { startIndex = 0, endIndex = 0 } = (await readQueueHeader(store)) ?? {};
-    await appendIds(store, { uid, keyId, startIndex: endIndex, endIndex, backedUpAt: null }, ids);
-    await removePages(store, startIndex, endIndex);
+    const firstIndex = getPageStart(endIndex + PAGE_SIZE);
+    const header = { uid, keyId, startIndex: firstIndex, endIndex: firstIndex, backedUpAt: null };
+    await appendIds(store, header, ids);
+    await removePages(store, startIndex, firstIndex);
   });
 }
 
@@ -111,6 +113,13 @@ export async function peekQueue(store: KeyValueStore, limit: number): Promise<st
   if (!header) return [];
   const page = await readPage(store, header.startIndex, header.endIndex);
   return page.slice(header.startIndex % PAGE_SIZE).slice(0, limit);
+}
+
+/** False when the queue is missing, belongs to another backup or has lost its next page. */
+export async function isQueueUsable(store: KeyValueStore, keyId: string): Promise<boolean> {
+  const header = await readQueueHeader(store);
+  if (header?.keyId !== keyId) return false;
+  return countPendingEntries(header) === 0 || (await peekQueue(store, 1)).length > 0;
 }
 
 /** Removes the oldest `entryCount` entries. */

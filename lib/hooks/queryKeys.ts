@@ -1,5 +1,5 @@
 import type { ExportRequest } from '@/lib/services/export/types';
-import type { Period, RecordingFilters, Source } from '@/types/recording';
+import type { Period, RecordingFilters } from '@/types/recording';
 
 export const queryKeys = {
   storage: ['storage'],
@@ -17,7 +17,6 @@ export const queryKeys = {
   latestRecording: ['latestRecording'],
   allRecordingPages: ['recordingPages'],
   deletedRecordings: ['deletedRecordings'],
-  sourceLink: (source: Source) => ['sourceLink', source] as const,
   recordingPages: (filters: RecordingFilters) => ['recordingPages', filters] as const,
   recordingSummaries: (filters: RecordingFilters) => ['recordingSummaries', filters] as const,
   trend: (period: Period) => ['trend', period] as const,

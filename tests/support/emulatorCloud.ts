@@ -2,10 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { deleteApp, getApps } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore/lite';
 
 import { createEmulatorClients } from '@/dev/account/emulatorClients';
 import { type BackendPorts, LOOPBACK_HOST } from '@/dev/backend/address';
 import { createCloudServices } from '@/lib/firebase';
+
+// Firestore logs each failed request with its whole body, and many tests cause such failures.
+setLogLevel('silent');
 
 afterAll(() => Promise.all(getApps().map(deleteApp)));
 

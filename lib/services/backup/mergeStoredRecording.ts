@@ -34,6 +34,12 @@ function hasRecording(payload: RecordingPayload | null): boolean {
   return payload !== null && 'recording' in payload;
 }
 
+/** A silent evaluation suppresses the notification only of a recording that it flags itself. */
+function clearFlags(payload: RecordingPayload): RecordingPayload {
+  if ('tombstone' in payload) return payload;
+  return { ...payload, analysis: { ...payload.analysis, outOfRange: [] } };
+}
+
 /** Merges a recording document into the database in one transaction, with no notification. */
 export async function mergeStoredRecording(
   dependencies: SyncDependencies,
@@ -56,7 +62,7 @@ export async function mergeStoredRecording(
 
     const merged = local ? mergeRecordings(local, stored, transferMarkerEdit) : stored;
     if (merged !== local) {
-      await upsertRecordingPayload(sql, merged);
+      await upsertRecordingPayload(sql, clearFlags(merged));
       await evaluateRecordings(sql, { now: dependencies.getNow(), recordingId, isSilent: true });
     }
     if (sealedSamples && hasRecording(merged)) {

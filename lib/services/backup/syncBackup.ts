@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { CloudError } from '@/lib/backup/cloudError';
 import { SETTINGS_IDS } from '@/lib/backup/format';
-import { readQueueHeader, replaceQueue } from '@/lib/backup/queue';
+import { isQueueUsable, replaceQueue } from '@/lib/backup/queue';
 import { selectAllRecordingIds } from '@/lib/db/recordingPayloads';
 import { deleteCompletedRestores } from '@/lib/db/restores';
 import type { SyncProgress } from '@/types/backup';
@@ -32,7 +32,7 @@ function getSyncMutex({ database }: ServiceDependencies): Mutex {
   return mutex;
 }
 
-/** Gives the queue to the current account. A backup that is new to this phone gets everything. */
+/** Gives the queue to the current account. A new queue starts with everything. */
 async function openSession(dependencies: ServiceDependencies): Promise<SyncDependencies> {
   const { database, keyValueStore } = dependencies;
   const { uid } = await requireAccount(dependencies);
@@ -40,7 +40,7 @@ async function openSession(dependencies: ServiceDependencies): Promise<SyncDepen
   if (!localKey) throw new CloudError('signInRequired');
 
   const { keyId, key } = localKey;
-  if ((await readQueueHeader(keyValueStore))?.keyId !== keyId) {
+  if (!(await isQueueUsable(keyValueStore, keyId))) {
     // The transaction keeps a change from falling between the list and the new queue.
     await database.runTransaction(async (sql) => {
       await deleteCompletedRestores(sql);
