@@ -13,6 +13,7 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 import { StepLayout } from './StepLayout';
 
+/** The button scrolls with the content, so the user cannot reach it before the disclaimer. */
 export function DisclaimerStep({ onDone }: { onDone: () => void }): ReactElement {
   const { t } = useLocalizer();
   const { mutate: acceptDisclaimer, isPending } = useAcceptDisclaimer(onDone);
@@ -22,13 +23,6 @@ export function DisclaimerStep({ onDone }: { onDone: () => void }): ReactElement
       overline={<Logo />}
       title={t('firstRun.disclaimer.title')}
       body={t('firstRun.disclaimer.body')}
-      actions={
-        <Button
-          label={t('firstRun.disclaimer.accept')}
-          isBusy={isPending}
-          onPress={acceptDisclaimer}
-        />
-      }
     >
       <Card className="gap-2 bg-background">
         <View className="flex-row items-center gap-2">
@@ -39,6 +33,7 @@ export function DisclaimerStep({ onDone }: { onDone: () => void }): ReactElement
         </View>
         <Text>{t('common.fullDisclaimer')}</Text>
       </Card>
+<Button label={t('firstRun.disclaimer.accept')} className="mt-auto" isBusy={isPending} onPress={acceptDisclaimer} />
     </StepLayout>
   );
 }

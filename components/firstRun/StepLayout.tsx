@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Footer } from '@/components/layout/Footer';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Text } from '@/components/ui/Text';
 
@@ -10,15 +11,12 @@ interface StepLayoutProps {
   overline?: ReactElement;
   title: string;
   body: string;
-  /** The step's buttons. */
-  actions: ReactNode;
+  /** Buttons that stay visible while the content scrolls. */
+  actions?: ReactNode;
   children?: ReactNode;
 }
 
-/**
- * One step of the first run. The illustration shrinks on a short screen. The buttons scroll with
- * the text, so the user cannot reach them without passing it.
- */
+/** One step of the first run. The illustration shrinks on a short screen. */
 export function StepLayout({
   illustration,
   overline,
@@ -28,7 +26,8 @@ export function StepLayout({
   children,
 }: StepLayoutProps): ReactElement {
   return (
-    <ScrollContent className="gap-4 px-6 pb-2 pt-2">
+    <>
+<ScrollContent isAboveFooter={Boolean(actions)} className="gap-4 px-6 pb-2 pt-2">
       <View className="h-28 max-h-[228px] grow">{illustration}</View>
       <View className="items-start gap-2 pt-1">
         {overline}
@@ -38,7 +37,8 @@ export function StepLayout({
         <Text className="max-w-full text-muted-foreground">{body}</Text>
       </View>
       {children}
-      <View className="mt-auto gap-1">{actions}</View>
-    </ScrollContent>
+</ScrollContent>
+{actions && <Footer className="gap-1 border-t-0 bg-transparent px-6">{actions}</Footer>}
+</>
   );
 }
