@@ -33,7 +33,12 @@ export function DisclaimerStep({ onDone }: { onDone: () => void }): ReactElement
         </View>
         <Text>{t('common.fullDisclaimer')}</Text>
       </Card>
-<Button label={t('firstRun.disclaimer.accept')} className="mt-auto" isBusy={isPending} onPress={acceptDisclaimer} />
+      <Button
+        label={t('firstRun.disclaimer.accept')}
+        className="mt-auto"
+        isBusy={isPending}
+        onPress={acceptDisclaimer}
+      />
     </StepLayout>
   );
 }

@@ -27,18 +27,18 @@ export function StepLayout({
 }: StepLayoutProps): ReactElement {
   return (
     <>
-<ScrollContent isAboveFooter={Boolean(actions)} className="gap-4 px-6 pb-2 pt-2">
-      <View className="h-28 max-h-[228px] grow">{illustration}</View>
-      <View className="items-start gap-2 pt-1">
-        {overline}
-        <Text role="heading" className="max-w-full font-bold text-display tracking-[-0.8px]">
-          {title}
-        </Text>
-        <Text className="max-w-full text-muted-foreground">{body}</Text>
-      </View>
-      {children}
-</ScrollContent>
-{actions && <Footer className="gap-1 border-t-0 bg-transparent px-6">{actions}</Footer>}
-</>
+      <ScrollContent isAboveFooter={Boolean(actions)} className="gap-4 px-6 pb-2 pt-2">
+        <View className="h-28 max-h-[228px] grow">{illustration}</View>
+        <View className="items-start gap-2 pt-1">
+          {overline}
+          <Text role="heading" className="max-w-full font-bold text-display tracking-[-0.8px]">
+            {title}
+          </Text>
+          <Text className="max-w-full text-muted-foreground">{body}</Text>
+        </View>
+        {children}
+      </ScrollContent>
+      {actions && <Footer className="gap-1 border-t-0 bg-transparent px-6">{actions}</Footer>}
+    </>
   );
 }

@@ -40,7 +40,7 @@ export function EmptyState({
       >
         <Icon icon={icon} color={color} size={illustration ? 21 : 28} />
       </View>
-      <Text role="heading" className="mt-3 text-center font-bold text-headline">
+      <Text role="heading" className="mt-3 max-w-[300px] text-center font-bold text-headline">
         {title}
       </Text>
       {body && <Text className="mt-2 text-center text-muted-foreground">{body}</Text>}

@@ -25,7 +25,10 @@ export function Logo(): ReactElement {
         <Path d={LOGO.tracePath} stroke={LIGHT_COLORS.primaryForeground} strokeWidth={2} />
         <Path d={LOGO.spanPath} stroke={LOGO.spanColor} strokeWidth={1.5} />
       </Svg>
-      <Text allowFontScaling={false} className="font-bold text-[20px] leading-[26px] tracking-[-0.5px]">
+      <Text
+        allowFontScaling={false}
+        className="font-bold text-[20px] leading-[26px] tracking-[-0.5px]"
+      >
         Beatspan
       </Text>
     </LeftToRight>

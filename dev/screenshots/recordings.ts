@@ -14,7 +14,7 @@ function openFilterSheet(page: Page): Promise<void> {
 }
 
 async function scrollList(page: Page, offsetPt: number): Promise<void> {
-  await page.getByTestId('recording-row').nth(19).waitFor();
+  await page.getByTestId('recording-row').nth(5).waitFor();
   await page.getByTestId('recording-list').hover();
   await page.mouse.wheel(0, offsetPt);
 }
@@ -26,7 +26,6 @@ const LAUNCH_SCENARIOS = [
   'denied',
   'empty',
   'unavailable',
-  'no-source',
   'offline',
   'latest-in-range',
   'latest-noisy',
@@ -41,8 +40,17 @@ export const RECORDINGS_STATES: ScreenState[] = [
     scenario: 'fresh',
     reachState: (page: Page) => advanceFirstRun(page, declinedStepCount),
   })),
-  { name: 'recordings-list', scenario: 'history', reachState: (page) => scrollList(page, 0) },
+  {
+    name: 'recordings-list',
+    scenario: 'history',
+    reachState: (page) => page.getByTestId('recording-row').first().waitFor(),
+  },
   { name: 'recordings-rows', scenario: 'history', reachState: (page) => scrollList(page, 520) },
+  {
+    name: 'recordings-no-source',
+    scenario: 'no-source',
+    reachState: (page) => page.getByText('No watch is connected').waitFor(),
+  },
   ...LAUNCH_SCENARIOS.map((scenario) => ({ name: `recordings-${scenario}`, scenario })),
   {
     name: 'recordings-importing',

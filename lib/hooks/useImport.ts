@@ -18,6 +18,11 @@ const IMPORT_MUTATION_KEY = ['import'];
 
 /** The list reloads after a source's first recording, after each batch and after its last one. */
 const RELOAD_BATCH_SIZE = 10;
+const RELOADED_QUERY_KEYS = [
+  queryKeys.latestRecording,
+  queryKeys.allRecordingPages,
+  queryKeys.unreadAlertCount,
+];
 
 type StartImport = (trigger: ImportTrigger, callbacks?: { onSettled?: () => void }) => void;
 
@@ -30,7 +35,7 @@ export function useStartImport(): StartImport {
     useImportStatus.setState({ progress });
     const isLast = progress.completedCount === progress.totalCount;
     if (!isLast && progress.completedCount % RELOAD_BATCH_SIZE !== 1) return;
-    for (const queryKey of [queryKeys.latestRecording, queryKeys.allRecordingPages]) {
+    for (const queryKey of RELOADED_QUERY_KEYS) {
       void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: isLast });
     }
   }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
+import { createMemoryCloud } from '@/dev/standIns/cloud';
 import { deleteRecording } from '@/lib/services/deletion';
 import { getPreferences, updatePreferences } from '@/lib/services/preferences';
 
@@ -81,6 +82,25 @@ describe('first run', () => {
     await pressButton(ACCEPT_LABEL);
 
     expect(screen.getByRole('button', { name: 'Allow notifications' })).toBeOnTheScreen();
+  });
+
+  test('offers Withings after health access when the build has a backend', async () => {
+    await renderApp({ ...createFreshInstall(), cloud: createMemoryCloud() });
+
+    await pressButtons(ACCEPT_LABEL, 'Not now');
+
+    expect(screen.getByRole('button', { name: 'Connect Withings' })).toBeOnTheScreen();
+  });
+
+  test('leads to Withings from Recordings when the health store is unavailable', async () => {
+    const dependencies = { ...createFreshInstall(), cloud: createMemoryCloud() };
+    dependencies.healthStore.permission = 'unavailable';
+    await renderApp(dependencies);
+    await pressButtons(ACCEPT_LABEL, 'Not now', 'Not now');
+
+    await pressButton('Connect Withings');
+
+    expect(screen).toHavePathname('/settings/withings');
   });
 
   test('stays on health access with a message when the request throws', async () => {

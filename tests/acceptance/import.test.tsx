@@ -169,7 +169,7 @@ test('explains an unavailable health store without a settings link', async () =>
 
   await renderApp(dependencies);
 
-  expect(screen.getByText('This phone has no ECG data to read')).toBeOnTheScreen();
+  expect(screen.getByText('Apple Health is not available on this phone')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /open Settings/i })).toBeNull();
   expect(getRowLabels()).toEqual([]);
 });
