@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -6,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Quantity } from '@/components/measures/Quantity';
+import { openRecording } from '@/components/recordings/openRecording';
 import { getThresholdLabel } from '@/components/thresholds/getThresholdLabel';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -63,7 +63,7 @@ export function AlertCard({
   return (
     <Pressable
       role="button"
-      onPress={() => router.navigate(`/recording/${recordingId}`)}
+      onPress={() => openRecording(recordingId)}
       className="gap-2.5 rounded-2xl border border-border bg-card p-3.5 active:bg-muted"
     >
       <View className="flex-row items-center gap-1">

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { mergeClasses } from '@/components/ui/mergeClasses';
-import { Text } from '@/components/ui/Text';
+import { MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { MEASURES } from '@/lib/measures/measures';
 
 import { IntervalsIllustration } from './IntervalsIllustration';
+
+const TERM_WIDTH_PT = 44;
 
 const TERMS = [
   { key: 'P', colorClass: 'text-p-wave' },
@@ -21,6 +23,7 @@ const TERMS = [
 /** A drawing of one beat, followed by the meaning of each interval. */
 export function BeatAnatomyCard(): ReactElement {
   const { t } = useLocalizer();
+  const minWidth = TERM_WIDTH_PT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <Card className="gap-3.5 p-3.5">
       <View accessible role="img" aria-label={t('settings.method.drawing')}>
@@ -29,7 +32,10 @@ export function BeatAnatomyCard(): ReactElement {
       <View className="gap-2">
         {TERMS.map(({ key, colorClass }) => (
           <View key={key} accessible className="flex-row gap-2">
-            <Text className={mergeClasses('min-w-11 font-bold text-secondary', colorClass)}>
+            <Text
+              className={mergeClasses('font-bold text-secondary', colorClass)}
+              style={{ minWidth }}
+            >
               {t(MEASURES[key].labelKey)}
             </Text>
             <Text className="flex-1 text-secondary text-muted-foreground">

@@ -1,5 +1,4 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -47,7 +46,7 @@ export function DeletedRecordingCard({
           })}
         />
       </View>
-      <View className="flex-row flex-wrap items-center gap-x-5 gap-y-2.5">
+      <View className="flex-row flex-wrap items-center gap-x-3.5 gap-y-2.5">
         {recording.quality === 'unreadable' ? (
           <Text className="text-muted-foreground">{t('measures.quality.unreadable')}</Text>
         ) : (
@@ -59,7 +58,6 @@ export function DeletedRecordingCard({
         <Button
           variant="link"
           className="ms-auto max-w-full bg-accent-tint px-3"
-          icon={RotateCcw}
           label={t('settings.deleted.restore')}
           onPress={onRestore}
         />

@@ -25,7 +25,7 @@ export function HealthAccessSteps(): ReactElement {
                 {formatNumber(index + 1)}
               </Text>
             </View>
-            <Text className="flex-1 pt-px">{t(`settings.health.steps.${step}`)}</Text>
+            <Text className="min-w-0 flex-1 pt-px">{t(`settings.health.steps.${step}`)}</Text>
           </View>
         ))}
         <Button

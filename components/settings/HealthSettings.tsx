@@ -1,11 +1,13 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
+import { HealthIllustration } from '@/components/illustrations/HealthIllustration';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { SOURCE_ICONS } from '@/components/measures/sourceIcons';
+import { ImportFailureNotice } from '@/components/recordings/ImportFailureNotice';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useIsImporting, useStartImport } from '@/lib/hooks/useImport';
@@ -16,7 +18,7 @@ import {
   disconnectHealthStore,
   type HealthStatus,
 } from '@/lib/services/healthAccess';
-import { useImportStatus } from '@/lib/stores/importStatus';
+import { showToast } from '@/lib/stores/toast';
 
 import { HealthAccessSteps } from './HealthAccessSteps';
 import { describeLastCheck, getHealthState } from './healthState';
@@ -28,11 +30,6 @@ function CheckNowAction({ lastSyncAt }: Pick<HealthStatus, 'lastSyncAt'>): React
   const { getNow } = useDependencies();
   const startImport = useStartImport();
   const isImporting = useIsImporting();
-  const hasFailed = useImportStatus(
-    ({ failure }) =>
-      failure !== null &&
-      (failure.failedCount > 0 || failure.failedSources.includes('healthstore')),
-  );
   return (
     <>
       <Button
@@ -41,7 +38,6 @@ function CheckNowAction({ lastSyncAt }: Pick<HealthStatus, 'lastSyncAt'>): React
         isBusy={isImporting}
         onPress={() => startImport('refresh')}
       />
-      {hasFailed && !isImporting && <FieldError message={t('settings.health.checkFailed')} />}
       {lastSyncAt !== null && (
         <Text className="text-center text-secondary text-muted-foreground">
           {describeLastCheck(localizer, lastSyncAt, getNow())}
@@ -79,11 +75,19 @@ export function HealthSettings({ status }: { status: HealthStatus }): ReactEleme
   const startImport = useStartImport();
   const connect = useServiceMutation(connectHealthStore, {
     onSuccess: () => startImport('foreground'),
+    onError: () => showToast({ message: t('recordings.access.requestFailed') }),
   });
   const state = getHealthState(status);
   const isLinked = state !== 'disconnected' && state !== 'unavailable';
   return (
     <ScrollContent>
+      {isLinked ? (
+        <ImportFailureNotice />
+      ) : (
+        <View className="h-52">
+          <HealthIllustration />
+        </View>
+      )}
       <SummaryCard
         icon={SOURCE_ICONS.healthstore}
         tone={state === 'denied' ? 'warning' : 'accent'}

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -6,12 +7,11 @@ import { Keyboard } from 'react-native';
 import { Footer } from '@/components/layout/Footer';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/ui/Button';
-import { ListSection } from '@/components/ui/ListSection';
-import { RadioRow } from '@/components/ui/RadioRow';
+import { Notice } from '@/components/ui/Notice';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useServiceMutation } from '@/lib/hooks/useService';
-import { personalDetailsSchema, SEXES } from '@/lib/services/personalDetailsSchema';
+import { personalDetailsSchema } from '@/lib/services/personalDetailsSchema';
 import { updateProfile } from '@/lib/services/profile';
 import { showToast } from '@/lib/stores/toast';
 import type { PersonalDetails } from '@/types/profile';
@@ -19,6 +19,7 @@ import type { PersonalDetails } from '@/types/profile';
 import { BirthDateField } from './BirthDateField';
 import { Explanation } from './Explanation';
 import { NameField } from './NameField';
+import { SexField } from './SexField';
 
 export function ProfileForm({ details }: { details: PersonalDetails }): ReactElement {
   const { t } = useLocalizer();
@@ -41,7 +42,7 @@ export function ProfileForm({ details }: { details: PersonalDetails }): ReactEle
 
   return (
     <>
-      <ScrollContent isAboveFooter>
+      <ScrollContent isAboveFooter className="gap-4">
         <Explanation>{t('settings.profile.intro')}</Explanation>
         <NameField
           value={name.value}
@@ -49,16 +50,8 @@ export function ProfileForm({ details }: { details: PersonalDetails }): ReactEle
           onChange={name.onChange}
         />
         <BirthDateField value={dateOfBirth.value} onChange={dateOfBirth.onChange} />
-        <ListSection title={t('settings.profile.sex')} footer={t('settings.profile.exportNote')}>
-          {[...SEXES, null].map((option) => (
-            <RadioRow
-              key={option ?? 'notSet'}
-              title={option ? t(`settings.profile.sexes.${option}`) : t('settings.profile.notSet')}
-              isSelected={option === sex.value}
-              onSelect={() => sex.onChange(option)}
-            />
-          ))}
-        </ListSection>
+        <SexField value={sex.value} onChange={sex.onChange} />
+        <Notice icon={ShieldCheck} tone="accent" message={t('settings.profile.exportNote')} />
       </ScrollContent>
       <Footer>
         <Button

@@ -5,6 +5,8 @@ import type { ThresholdMeasure } from '@/types/measures';
 
 const BOTTOM_MARGIN_PT = 12;
 
+type CardLayouts = Partial<Record<ThresholdMeasure, LayoutRectangle>>;
+
 interface FocusedCardScroll {
   scrollRef: RefObject<ScrollView | null>;
   setViewportHeight: (height: number) => void;
@@ -17,18 +19,19 @@ export function useScrollToFocusedCard(): FocusedCardScroll {
   const scrollRef = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [focusedMeasure, setFocusedMeasure] = useState<ThresholdMeasure | null>(null);
-  const [cardBottoms, setCardBottoms] = useState<Partial<Record<ThresholdMeasure, number>>>({});
-  const focusedBottom = focusedMeasure ? cardBottoms[focusedMeasure] : undefined;
+  const [cardLayouts, setCardLayouts] = useState<CardLayouts>({});
+  const card = focusedMeasure && cardLayouts[focusedMeasure];
 
   useEffect(() => {
-    if (focusedBottom === undefined) return;
+    // Aligning the bottom of a card that is taller than the viewport could hide the input.
+    if (!card || card.height > viewportHeight) return;
     scrollRef.current?.scrollTo({
-      y: Math.max(0, focusedBottom + BOTTOM_MARGIN_PT - viewportHeight),
+      y: Math.max(0, card.y + card.height + BOTTOM_MARGIN_PT - viewportHeight),
     });
-  }, [focusedBottom, viewportHeight]);
+  }, [card, viewportHeight]);
 
-  function setCardLayout(measure: ThresholdMeasure, { y, height }: LayoutRectangle): void {
-    setCardBottoms((bottoms) => ({ ...bottoms, [measure]: y + height }));
+  function setCardLayout(measure: ThresholdMeasure, layout: LayoutRectangle): void {
+    setCardLayouts((layouts) => ({ ...layouts, [measure]: layout }));
   }
 
   return { scrollRef, setViewportHeight, setFocusedMeasure, setCardLayout };
