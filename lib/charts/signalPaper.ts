@@ -38,7 +38,7 @@ export const RR_LANE_HEIGHT_PT = 30;
 const LEAD_IN_S = 0.4;
 
 /** A later R peak has its labels outside a narrow screen that shows the start of the paper. */
-const MAX_VISIBLE_PEAK_S = 1;
+const MAX_VISIBLE_PEAK_S = 0.8;
 
 const MIN_TRACE_HEIGHT_PT = 180;
 const TRACE_MARGIN_PT = 12;
