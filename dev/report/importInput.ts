@@ -1,11 +1,10 @@
 import type { Paper } from '@/lib/reports/paper';
 import { connectHealthStore } from '@/lib/services/healthAccess';
 import { importRecordings } from '@/lib/services/import/importRecordings';
-import { updateProfile } from '@/lib/services/profile';
 import type { ServiceDependencies } from '@/types/dependencies';
 import type { DeviceLocale } from '@/types/device';
 
-import type { ReportInput, ReportOptions } from './options';
+import type { ReportInput } from './options';
 import { createFakeEcg } from '../appleHealth/csvEcg';
 import { readEcgDirectory } from '../appleHealth/readEcgDirectory';
 import { createSyntheticHistory } from '../ecg/syntheticHistory';
@@ -25,15 +24,14 @@ function readInput(input: ReportInput, now: number): FakeEcg[] {
     : createSyntheticHistory({ now, count: input.syntheticCount });
 }
 
-/** Returns an in-memory install that holds the profile and has imported every input recording. */
-export async function importInput(options: ReportOptions): Promise<ServiceDependencies> {
+/** Returns an in-memory install that has imported every input recording. */
+export async function importInput(input: ReportInput, paper: Paper): Promise<ServiceDependencies> {
   const platform = createNodeDependencies();
   const dependencies = await completeFirstRun({
     ...platform,
-    healthStore: createFakeHealthStore(readInput(options.input, platform.getNow())),
-    getDeviceLocale: () => ({ ...platform.getDeviceLocale(), ...PAPER_REGIONS[options.paper] }),
+    healthStore: createFakeHealthStore(readInput(input, platform.getNow())),
+    getDeviceLocale: () => ({ ...platform.getDeviceLocale(), ...PAPER_REGIONS[paper] }),
   });
-  await updateProfile(dependencies, options.personalDetails);
   await connectHealthStore(dependencies);
   const { failedCount } = await importRecordings(dependencies);
   if (failedCount > 0) throw new Error(`the import failed: failedCount=${failedCount}`);

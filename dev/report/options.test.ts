@@ -7,7 +7,12 @@ function parseOptions(commandLine: string) {
 const VALID = '--synthetic-count 3 --output-file a.pdf';
 
 test('the defaults are trend, PHI off, en and a4', () => {
-  expect(parseOptions(VALID)).toMatchObject({ format: 'trend', includePersonalDetails: false, language: 'en', paper: 'a4' });
+  expect(parseOptions(VALID)).toMatchObject({
+    format: 'trend',
+    includePersonalDetails: false,
+    language: 'en',
+    paper: 'a4',
+  });
 });
 
 test('relative paths resolve against workingDirectory', () => {
@@ -18,7 +23,9 @@ test('relative paths resolve against workingDirectory', () => {
 });
 
 test('choices are accepted in any letter case', () => {
-  expect(parseOptions(`${VALID} --paper Letter --format ECG --sex Male --language EN`)).toMatchObject({
+  expect(
+    parseOptions(`${VALID} --paper Letter --format ECG --sex Male --language EN`),
+  ).toMatchObject({
     paper: 'letter',
     format: 'ecg',
     personalDetails: { sex: 'male' },

@@ -5,6 +5,7 @@ import { MAX_PDF_PAGE_COUNT } from '@/lib/services/export/ecgPdf';
 import { exportRecordings } from '@/lib/services/export/exportRecordings';
 import { type ExportPlan, planExport } from '@/lib/services/export/planExport';
 import type { ExportRequest } from '@/lib/services/export/types';
+import { updateProfile } from '@/lib/services/profile';
 
 import { importInput } from './importInput';
 import { getExtension, type ReportOptions } from './options';
@@ -58,7 +59,8 @@ export async function writeReport(options: ReportOptions): Promise<string> {
     language,
     privacy: { includePersonalDetails, includeNotes: false },
   };
-  const dependencies = await importInput(options);
+  const dependencies = await importInput(options.input, options.paper);
+  await updateProfile(dependencies, options.personalDetails);
   const plan = await planExport(dependencies, request);
   if (!plan) throw new Error('the input holds no recording');
 
