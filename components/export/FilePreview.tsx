@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { formatDateRange } from '@/lib/i18n/datePhrases';
+import { formatDateRange, joinUnbreakable } from '@/lib/i18n/datePhrases';
 import { redactPerson } from '@/lib/reports/privacy';
 import type { ExportPreview } from '@/lib/services/export/preview';
 
@@ -38,7 +38,7 @@ export const FilePreview = memo(function FilePreview({
       tone="accent"
       thumbnail={<Thumbnail preview={preview} />}
       title={t(titleKey)}
-      lines={[formatDateRange(localizer, timeRange), counts.join(' · ')]}
+      lines={[formatDateRange(localizer, timeRange), joinUnbreakable(counts, '·')]}
     >
       {person.name || person.dateOfBirth ? (
         <Badge tone="warning" icon={Eye} label={t('export.preview.withPersonalDetails')} />

@@ -13,6 +13,7 @@ import { useRecordingPages, useRecordingSummaries } from '@/lib/hooks/useRecordi
 import { formatDateAndTime } from '@/lib/i18n/datePhrases';
 import type { Localizer } from '@/lib/i18n/localizer';
 import { describeMeasure } from '@/lib/measures/labels';
+import { getRangeSide, RANGE_ARROWS } from '@/lib/measures/thresholds';
 import { NO_FILTERS } from '@/lib/trends/periods';
 import type { RecordingSummary } from '@/types/recording';
 
@@ -21,11 +22,18 @@ interface RecordingPickerProps {
   onChange: (recordingId: string) => void;
 }
 
+/** An arrow replaces the words for a range side, so that the row keeps to one line. */
+function formatQtc(localizer: Localizer, recording: RecordingSummary): string {
+  const text = describeMeasure(localizer, { ...recording, outOfRange: [] }, 'QTc');
+  const side = getRangeSide(recording.outOfRange, 'QTc');
+  return side ? `${text} ${RANGE_ARROWS[side]}` : text;
+}
+
 function getRowContent(localizer: Localizer, recording: RecordingSummary): RowContentProps {
   const { quality, source, startedAt } = recording;
   const details = [
     quality !== 'good' && localizer.t(`measures.quality.${quality}`),
-    quality !== 'unreadable' && describeMeasure(localizer, recording, 'QTc'),
+    quality !== 'unreadable' && formatQtc(localizer, recording),
   ];
   return {
     icon: SOURCE_ICONS[source],

@@ -10,7 +10,7 @@ import type { MeasureKey } from '@/types/measures';
 
 import { describeChart, describePoint } from './descriptions';
 import { Legend } from './Legend';
-import { attachReading, createMeasureTrend, type MeasureTrend } from './measureTrend';
+import { attachReading, createMeasureTrend, findNote, type MeasureTrend } from './measureTrend';
 import { NotMeasured } from './NotMeasured';
 import { PeriodSummary } from './PeriodSummary';
 import { SelectedNote } from './SelectedNote';
@@ -43,7 +43,7 @@ export function ChartCard({ trend: periodTrend, measureKey }: ChartCardProps): R
 
   // A selection expires when the period, the measure or the data changes.
   const point = selection?.trend === trend ? selection.point : null;
-  const note = trend.notes.find(({ recording }) => recording === point?.reading?.recording);
+  const note = point && findNote(trend, point);
   return (
     <Card className="overflow-hidden p-0">
       <View className="m-1.5 mb-1 flex-row">

@@ -3,7 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Quantity } from '@/components/measures/Quantity';
@@ -43,8 +43,14 @@ export function SelectedReading({ trend, point, onClose }: SelectedReadingProps)
   const localizer = useLocalizer();
   const { t } = localizer;
   const side = point.reading?.rangeSide ?? null;
+  // The panel never shrinks, so text that wraps for some readings cannot shake the chart.
+  const [minHeight, setMinHeight] = useState(0);
   return (
-    <View className="grow">
+    <View
+      className="grow"
+      style={{ minHeight }}
+      onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
+    >
       <Pressable
         role="button"
         aria-label={t('trends.openReading', { reading: describePoint(localizer, trend, point) })}

@@ -1,6 +1,6 @@
 import { sort } from 'd3-array';
 import { selectionAsync } from 'expo-haptics';
-import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -62,9 +62,14 @@ export function TrendChart({
     [trend, width],
   );
   const selectedIndex = useSharedValue(NO_SELECTION);
+  // The JavaScript thread's copy of `selectedIndex`, whose writes reach the UI thread later.
+  const [reportedIndex, setReportedIndex] = useState(NO_SELECTION);
   const reportSelection = useCallback(
     (index: number) => {
+      // The data can change while a scrub event is on its way from the UI thread.
+      if (index >= points.length) return;
       void selectionAsync();
+      setReportedIndex(index);
       onSelect(points[index]);
     },
     [points, onSelect],
@@ -78,7 +83,7 @@ export function TrendChart({
   /** A screen reader starts at the newest point and steps from there. */
   function stepSelection({ nativeEvent }: AccessibilityActionEvent): void {
     const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    const index = selectionText === null ? points.length - 1 : selectedIndex.get() + step;
+    const index = selectionText === null ? points.length - 1 : reportedIndex + step;
     if (index < 0 || index >= points.length) return;
     selectedIndex.set(index);
     reportSelection(index);

@@ -1,4 +1,5 @@
 import { bisector } from 'd3-array';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import type { TrendPoint } from '@/lib/charts/trendPoints';
 import { getEnabledThreshold } from '@/lib/measures/thresholds';
@@ -44,4 +45,14 @@ export function attachReading(point: TrendPoint, readings: Reading[]): TrendPoin
   const reading = readings[readingBisector.center(readings, point.timestamp)];
   const isSame = reading.recording.startedAt === point.timestamp && reading.value === point.value;
   return isSame ? { ...point, reading } : point;
+}
+
+/** Returns the note of a reading, or the first note of a daily median's day. */
+export function findNote(
+  { notes }: MeasureTrend,
+  { reading, timestamp }: TrendPoint,
+): NumberedNote | undefined {
+  return notes.find(({ recording }) =>
+    reading ? recording === reading.recording : isSameDay(recording.startedAt, timestamp),
+  );
 }

@@ -22,7 +22,10 @@ export function buildSparklinePaths(
   frame: Rectangle,
 ): SparklinePaths {
   const bucketMs = (to - from) / BUCKET_COUNT;
-  const medians = getMedians(readings, (timestamp) => Math.floor((timestamp - from) / bucketMs));
+  const medians = getMedians(
+    readings,
+    (timestamp) => from + Math.ceil((timestamp - from) / bucketMs) * bucketMs,
+  );
   const getX = scaleLinear([from, to], [frame.x, frame.x + frame.width]);
   const { getY } = layoutValueAxis({
     values: medians.map(({ value }) => value),

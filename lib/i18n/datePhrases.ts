@@ -5,11 +5,16 @@ import type { TimeRange } from '@/types/recording';
 
 import type { Formatters } from './formatters';
 
+/** Joins `parts` so that a line can break only between them. */
+export function joinUnbreakable(parts: string[], separator: string): string {
+  return parts.map((part) => part.replaceAll(' ', '\u00a0')).join(`\u00a0${separator} `);
+}
+
 /** Returns text such as "2 Jan – 8 Jan 2027", which repeats neither a day nor a year. */
 export function formatDateRange({ formatDate }: Formatters, { from, to }: TimeRange): string {
   if (isSameDay(from, to)) return formatDate(to, 'date');
   const fromStyle = isSameYear(from, to) ? 'dayMonth' : 'date';
-  return `${formatDate(from, fromStyle)} – ${formatDate(to, 'date')}`;
+  return joinUnbreakable([formatDate(from, fromStyle), formatDate(to, 'date')], '–');
 }
 
 /** Returns text such as "Fri, 8 Jan 2027 · 08:12". */

@@ -3,7 +3,12 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { upsertSealedSamples } from '@/lib/db/samples';
 import { updateProfile } from '@/lib/services/profile';
 
-import { createTestDependencies, getAnalysis, setQtMs, type TestDependencies } from '../support/dependencies';
+import {
+  createTestDependencies,
+  getAnalysis,
+  setQtMs,
+  type TestDependencies,
+} from '../support/dependencies';
 import { createDailyHistory, readExportedText } from '../support/exports';
 import { pressButton, renderApp, waitForIdle } from '../support/renderApp';
 import { getReportText } from '../support/reports/render';
@@ -92,7 +97,9 @@ test('Single exports the recording that is chosen in the picker', async () => {
   await pressControl('radio', /6 Jan 2027/);
   await pressButton('Create and share PDF');
 
-  expect(dependencies.shareSheet.sharedFiles).toMatchObject([{ fileName: 'Beatspan_ECG_2027-01-06_1000.pdf' }]);
+  expect(dependencies.shareSheet.sharedFiles).toMatchObject([
+    { fileName: 'Beatspan_ECG_2027-01-06_1000.pdf' },
+  ]);
 });
 
 test('filters without a match disable the export', async () => {
@@ -111,18 +118,21 @@ test('an empty history has nothing to export', async () => {
   expect(screen.getByText('Nothing to export')).toBeOnTheScreen();
 });
 
-test.each(['Cancel', 'Close'])('%s during a print shares nothing and leaves no file', async (buttonName) => {
-  const { dependencies } = await createDailyHistory(1);
-  const finishPrint = blockPrinter(dependencies);
-  await renderApp(dependencies, '/export');
-  await pressButton(/Create and share/);
+test.each(['Cancel', 'Close'])(
+  '%s during a print shares nothing and leaves no file',
+  async (buttonName) => {
+    const { dependencies } = await createDailyHistory(1);
+    const finishPrint = blockPrinter(dependencies);
+    await renderApp(dependencies, '/export');
+    await pressButton(/Create and share/);
 
-  await pressButton(buttonName);
-  await finishPrint();
+    await pressButton(buttonName);
+    await finishPrint();
 
-  expect(dependencies.shareSheet.sharedFiles).toEqual([]);
-  expect(dependencies.exportDirectory.listUris()).toEqual([]);
-});
+    expect(dependencies.shareSheet.sharedFiles).toEqual([]);
+    expect(dependencies.exportDirectory.listUris()).toEqual([]);
+  },
+);
 
 test('a full disk is named, and Retry shares the file', async () => {
   const { dependencies } = await createDailyHistory(1);
@@ -139,7 +149,9 @@ test('a full disk is named, and Retry shares the file', async () => {
 
 test('a damaged trace is reported before the file is shared', async () => {
   const { dependencies, recordingId } = await createDailyHistory(1);
-  await dependencies.database.runQuery((sql) => upsertSealedSamples(sql, recordingId, new Uint8Array(64)));
+  await dependencies.database.runQuery((sql) =>
+    upsertSealedSamples(sql, recordingId, new Uint8Array(64)),
+  );
   await renderApp(dependencies, `/export?recordingId=${recordingId}`);
   await pressButton(/Create and share/);
   expect(screen.getByText('1 recording has a damaged trace')).toBeOnTheScreen();

@@ -26,7 +26,8 @@ function stepChart(actionName: 'increment' | 'decrement') {
 
 test('tapping a measure moves it into the chart, which has a spoken summary', async () => {
   const { dependencies, recordingIds } = await createDailyHistory(3);
-  for (const [index, qtMs] of [420, 470, 380].entries()) await setQtMs(dependencies, recordingIds[index], qtMs);
+  for (const [index, qtMs] of [420, 470, 380].entries())
+    await setQtMs(dependencies, recordingIds[index], qtMs);
   await renderTrends(dependencies);
 
   await pressButton(/^QT\b/);

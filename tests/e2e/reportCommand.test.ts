@@ -17,7 +17,15 @@ afterEach(() => rmSync(directory, { recursive: true }));
 
 /** Runs `npm run report` from `directory`. */
 function runReport(commandLine: string) {
-  const args = ['--prefix', ROOT_DIRECTORY, '--silent', 'run', 'report', '--', ...commandLine.split(' ')];
+  const args = [
+    '--prefix',
+    ROOT_DIRECTORY,
+    '--silent',
+    'run',
+    'report',
+    '--',
+    ...commandLine.split(' '),
+  ];
   return spawnSync('npm', args, { cwd: directory, encoding: 'utf8' });
 }
 
@@ -36,7 +44,9 @@ test('prints a PDF into a new directory below the working directory', () => {
 test('an .html output holds the report with the given profile', () => {
   runReport('--synthetic-count 2 --output-file trend.html --phi --name <b>A&B</b>');
 
-  expect(readFileSync(join(directory, 'trend.html'), 'utf8')).toContain('&lt;b&gt;A&amp;B&lt;/b&gt;');
+  expect(readFileSync(join(directory, 'trend.html'), 'utf8')).toContain(
+    '&lt;b&gt;A&amp;B&lt;/b&gt;',
+  );
 });
 
 test('an ECG batch past 50 pages is written as .zip, and the message says so', () => {

@@ -6,25 +6,48 @@ import type { ExportRequest } from '@/lib/services/export/types';
 import { updateProfile } from '@/lib/services/profile';
 import type { ExportedFile } from '@/types/files';
 
-import { createEcgFixture, createImportedHistory, TEST_NOW, type TestDependencies } from './dependencies';
+import {
+  createEcgFixture,
+  createImportedHistory,
+  TEST_NOW,
+  type TestDependencies,
+} from './dependencies';
 
 /** Returns an in-range recording made at 10:00, `daysAgo` days before `TEST_NOW`. */
-export function createDatedEcg(daysAgo: number, options: Parameters<typeof createEcgFixture>[0] = {}) {
+export function createDatedEcg(
+  daysAgo: number,
+  options: Parameters<typeof createEcgFixture>[0] = {},
+) {
   const startedAt = subDays(TEST_NOW, daysAgo).getTime();
   return createEcgFixture({ seed: daysAgo + 1, ...options, header: { startedAt } });
 }
 
 /** Returns an install with a profile and one recording a day. The ids are newest first. */
-export async function createDailyHistory(count: number, options?: Parameters<typeof createEcgFixture>[0]) {
-  const history = await createImportedHistory(range(count).map((daysAgo) => createDatedEcg(daysAgo, options)));
-  await updateProfile(history.dependencies, { name: 'Maria Keller', dateOfBirth: '1971-04-12', sex: 'female' });
+export async function createDailyHistory(
+  count: number,
+  options?: Parameters<typeof createEcgFixture>[0],
+) {
+  const history = await createImportedHistory(
+    range(count).map((daysAgo) => createDatedEcg(daysAgo, options)),
+  );
+  await updateProfile(history.dependencies, {
+    name: 'Maria Keller',
+    dateOfBirth: '1971-04-12',
+    sex: 'female',
+  });
   // Base64 font data could contain any short text that a test expects to be absent.
   history.dependencies.loadReportFonts = async () => ({ regular: '', semiBold: '', bold: '' });
   return history;
 }
 
 export function createExportRequest(overrides: Partial<ExportRequest> = {}): ExportRequest {
-  return { scope: { kind: 'all' }, format: 'json', privacy: DEFAULT_PRIVACY_OPTIONS, language: 'en', ...overrides };
+  return {
+    scope: { kind: 'all' },
+    format: 'json',
+    privacy: DEFAULT_PRIVACY_OPTIONS,
+    language: 'en',
+    ...overrides,
+  };
 }
 
 /** A PDF from the stand-in printer holds its HTML. */

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { ChartText } from '@/components/charts/ChartText';
@@ -17,6 +17,7 @@ export const SHORT_EDGE = 300;
 const LONG_EDGE = 425;
 export const MARGIN = 22;
 
+const NARROW_WINDOW_WIDTH_PT = 360;
 const GRID_UNITS_PER_MM = 2;
 const SHADOW: ViewStyle = { borderRadius: 3, boxShadow: `0 3px 10px ${LIGHT_COLORS.scrim}26` };
 
@@ -28,10 +29,16 @@ interface PageProps {
 
 export function Page({ isLandscape = false, title, children }: PageProps): ReactElement {
   const [width, height] = isLandscape ? [LONG_EDGE, SHORT_EDGE] : [SHORT_EDGE, LONG_EDGE];
-  const [widthPt, heightPt] = isLandscape ? [119, 84] : [96, 136];
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH_PT;
+  const pointsPerUnit = (isLandscape ? 0.28 : 0.32) * (isNarrow ? 0.7 : 1);
   return (
     <LeftToRight aria-hidden style={SHADOW}>
-      <Svg width={widthPt} height={heightPt} viewBox={`0 0 ${width} ${height}`} fill="none">
+      <Svg
+        width={width * pointsPerUnit}
+        height={height * pointsPerUnit}
+        viewBox={`0 0 ${width} ${height}`}
+        fill="none"
+      >
         <Rect width={width} height={height} rx={10} fill={LIGHT_COLORS.card} />
         {title && (
           <ChartText x={MARGIN} y={34} fontSize={15} weight="bold" fill={LIGHT_COLORS.foreground}>

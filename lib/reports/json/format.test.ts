@@ -31,12 +31,18 @@ const VERSION_1_FIELDS = {
   'recordings.0.hrv.histogramBins.0': 'fromMs count',
 };
 
-function renderDocument(privacy = ALL_DETAILS, options: Parameters<typeof createRecording>[0] = {}) {
+function renderDocument(
+  privacy = ALL_DETAILS,
+  options: Parameters<typeof createRecording>[0] = {},
+) {
   const { summary, recording, analysis, generateSamples } = createRecording(options);
   const samplesUv = generateSamples();
   const { hrv } = analyzeEcg({ samplesUv, sampleRateHz: recording.sampleRateHz! });
   const item = { recording, analysis, hrv, samplesUv };
-  const start = renderJsonStart({ recordings: [summary], filters: NO_FILTERS }, createReportContext({ privacy }));
+  const start = renderJsonStart(
+    { recordings: [summary], filters: NO_FILTERS },
+    createReportContext({ privacy }),
+  );
   return JSON.parse(start + renderJsonRecording(item, 0, privacy) + JSON_END);
 }
 
@@ -44,11 +50,17 @@ test('formatVersion is 1', () => {
   expect(renderDocument().formatVersion).toBe(1);
 });
 
-test.each(Object.entries(VERSION_1_FIELDS))('the object at "%s" has the fields of version 1', (path, fields) => {
-  const object = path.split('.').filter(Boolean).reduce((parent, key) => parent[key], renderDocument());
+test.each(Object.entries(VERSION_1_FIELDS))(
+  'the object at "%s" has the fields of version 1',
+  (path, fields) => {
+    const object = path
+      .split('.')
+      .filter(Boolean)
+      .reduce((parent, key) => parent[key], renderDocument());
 
-  expect(Object.keys(object).sort()).toEqual(fields.split(/\s+/).sort());
-});
+    expect(Object.keys(object).sort()).toEqual(fields.split(/\s+/).sort());
+  },
+);
 
 test('the manual names every field', () => {
   const manual = readFileSync(`${__dirname}/../../../docs/json-export.md`, 'utf8');
@@ -65,7 +77,8 @@ test('times are ISO 8601 in UTC', () => {
 });
 
 test('an edited recording holds both the edited and the automatic markers', () => {
-  const { analysis } = renderDocument(ALL_DETAILS, { qtMs: 400, edits: { tEnd: 12 } }).recordings[0];
+  const { analysis } = renderDocument(ALL_DETAILS, { qtMs: 400, edits: { tEnd: 12 } })
+    .recordings[0];
 
   expect(analysis).toMatchObject({ edited: true, qtMs: 412 });
   expect(analysis.markersMs.tEnd - analysis.automaticMarkersMs.tEnd).toBe(12);

@@ -24,7 +24,10 @@ test('50 pages are one PDF', async () => {
 test('51 pages are a ZIP of PDFs that are named by their dates', async () => {
   const { file, bytes } = await exportEcgBatch(51, 10);
 
-  expect(file).toMatchObject({ fileName: 'Beatspan_ECG_2026-11-19_2027-01-08.zip', mimeType: 'application/zip' });
+  expect(file).toMatchObject({
+    fileName: 'Beatspan_ECG_2026-11-19_2027-01-08.zip',
+    mimeType: 'application/zip',
+  });
   expect(Object.keys(unzipSync(bytes))).toEqual([
     '1_Beatspan_ECG_2026-11-19_2027-01-07.pdf',
     '2_Beatspan_ECG_2027-01-08_1000.pdf',

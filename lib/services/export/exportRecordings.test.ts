@@ -126,7 +126,9 @@ describe('file name', () => {
 describe('a damaged sample blob', () => {
   async function createDamagedHistory() {
     const { dependencies, recordingIds } = await createDailyHistory(3);
-    await dependencies.database.runQuery((sql) => upsertSealedSamples(sql, recordingIds[1], new Uint8Array(64)));
+    await dependencies.database.runQuery((sql) =>
+      upsertSealedSamples(sql, recordingIds[1], new Uint8Array(64)),
+    );
     return dependencies;
   }
 
@@ -164,11 +166,14 @@ test.each([
   expect(printPdf.mock.calls[0][1]).toEqual(getPageSize(paper, 'portrait'));
 });
 
-test.each(['trend', 'ecg'] as const)('the planned pageCount of format %s is printed', async (format) => {
-  const { dependencies } = await createDailyHistory(4, { durationS: 60 });
-  const plan = await planExport(dependencies, createExportRequest({ format }));
+test.each(['trend', 'ecg'] as const)(
+  'the planned pageCount of format %s is printed',
+  async (format) => {
+    const { dependencies } = await createDailyHistory(4, { durationS: 60 });
+    const plan = await planExport(dependencies, createExportRequest({ format }));
 
-  const { text } = await runExport(dependencies, { format });
+    const { text } = await runExport(dependencies, { format });
 
-  expect(text).toContain(`Page ${plan!.pageCount} of ${plan!.pageCount}`);
-});
+    expect(text).toContain(`Page ${plan!.pageCount} of ${plan!.pageCount}`);
+  },
+);

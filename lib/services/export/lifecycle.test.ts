@@ -83,7 +83,11 @@ test('the cleanup of a cancelled export does not remove the file of the next one
     return new Uint8Array(1);
   };
 
-  const cancelled = exportRecordings(dependencies, createExportRequest({ format: 'trend' }), controller);
+  const cancelled = exportRecordings(
+    dependencies,
+    createExportRequest({ format: 'trend' }),
+    controller,
+  );
   const next = exportRecordings(dependencies, createExportRequest());
 
   await expect(cancelled).rejects.toMatchObject({ reason: 'cancelled' });
@@ -100,7 +104,10 @@ test('JSON writes each recording before it decrypts the next', async () => {
     return cipher.decrypt(...args);
   };
 
-  await exportRecordings({ ...dependencies, cipher: { ...cipher, decrypt } }, createExportRequest());
+  await exportRecordings(
+    { ...dependencies, cipher: { ...cipher, decrypt } },
+    createExportRequest(),
+  );
 
   expect(writtenCounts).toEqual([0, 1, 2]);
 });
