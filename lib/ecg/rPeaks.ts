@@ -21,9 +21,12 @@ const SHAPE_RADIUS = toSampleCount(100);
 const PADDING_LENGTH = SEARCH_RADIUS + SHAPE_RADIUS;
 
 const MIN_SHAPE_CORRELATION = 0.8;
+/** Above this the alignment is right, and no other peak is tried. */
 const ALIGNED_CORRELATION = 0.95;
+/** Breathing never doubles or halves a QRS complex. */
 const MAX_GAIN = 2;
 const PREMATURE_RR_RATIO = 0.95;
+/** A real ectopic beat is followed by a pause, which puts its neighbours farther apart. */
 const FALSE_PEAK_RR_RATIO = 1.3;
 
 function getQrsWaveform(samplesUv: Float64Array, peakIndex: number): Float64Array {

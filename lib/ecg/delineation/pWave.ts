@@ -2,7 +2,7 @@ import type { MissingWaveReasons } from '@/types/analysis';
 
 import { computeMedian } from '../median';
 import { SAMPLE_PERIOD_MS, toSampleCount } from '../resample';
-import { findMaxIndex, interpolateExtremumIndex } from '../statistics';
+import { findMaxIndex } from '../statistics';
 import type { Template } from '../template';
 import { computeLocalMean, smoothSegment, type Direction, type WaveBounds } from './waveform';
 
@@ -13,8 +13,6 @@ interface PPeak {
 }
 
 const P_SMOOTHING_HZ = 20;
-/** How far that smoothing moves the corner at each foot of the wave outward. */
-const SMOOTHING_SPREAD_MS = 6;
 
 const MAX_PR_LENGTH = toSampleCount(360);
 /** Even an accessory pathway conducts no faster, so a nearer deflection did not start this beat. */
@@ -23,6 +21,11 @@ const PROMINENCE_RADIUS = toSampleCount(80);
 const MIN_PROMINENCE_UV = 15;
 /** Long enough to reach the baseline even from the far peak of a notched wave. */
 const CHORD_LENGTH = toSampleCount(140);
+
+// The wave becomes visible this far above its foot, and its edge lies just outside that point.
+const VISIBLE_RISE_UV = 6;
+const VISIBLE_RISE_RATIO = 0.1;
+const EDGE_MARGIN_MS = 6;
 
 /** Anything shorter is a pacing spike or noise, and anything longer is baseline drift. */
 const MIN_P_LENGTH = toSampleCount(60);
@@ -47,18 +50,29 @@ function findPeak(levelsUv: Float64Array, startIndex: number, endIndex: number):
   return peak;
 }
 
-/** Returns the point that lies farthest under a chord from the peak to the baseline. */
-function findFootIndex(levelsUv: Float64Array, peak: PPeak, direction: Direction): number {
+/** Returns the index of the point that lies farthest under the chord between the ends of `flankUv`. */
+function findFootIndex(flankUv: Float64Array): number {
+  const lastIndex = flankUv.length - 1;
+  const chordSlope = (flankUv[lastIndex] - flankUv[0]) / lastIndex;
+  const depthsUv = flankUv.map((levelUv, index) => chordSlope * index - levelUv);
+  return findMaxIndex(depthsUv, 0, lastIndex);
+}
+
+/** The foot itself lies too far out on a wave that the recorder has smoothed, as Apple Watch does. */
+function findEdgeIndex(levelsUv: Float64Array, peak: PPeak, direction: Direction): number {
   const chordLength = direction < 0 ? Math.min(CHORD_LENGTH, peak.index) : CHORD_LENGTH;
-  const peakUv = levelsUv[peak.index];
-  const chordSlope = (levelsUv[peak.index + direction * chordLength] - peakUv) / chordLength;
-  const depthsUv = new Float64Array(chordLength + 1).map(
-    (_, distance) =>
-      peak.polarity *
-      (peakUv + chordSlope * distance - levelsUv[peak.index + direction * distance]),
+  const flankUv = new Float64Array(chordLength + 1).map(
+    (_, distance) => peak.polarity * levelsUv[peak.index + direction * distance],
   );
-  const footDistance = interpolateExtremumIndex(depthsUv, findMaxIndex(depthsUv, 0, chordLength));
-  return peak.index + direction * (footDistance - SMOOTHING_SPREAD_MS / SAMPLE_PERIOD_MS);
+  const footDistance = findFootIndex(flankUv);
+  const footUv = flankUv[footDistance];
+  const visibleUv = footUv + VISIBLE_RISE_UV + VISIBLE_RISE_RATIO * (flankUv[0] - footUv);
+  if (flankUv[0] <= visibleUv) return peak.index;
+
+  let distance = footDistance;
+  while (flankUv[distance] < visibleUv) distance--;
+  distance += (flankUv[distance] - visibleUv) / (flankUv[distance] - flankUv[distance + 1]);
+  return peak.index + direction * (distance + EDGE_MARGIN_MS / SAMPLE_PERIOD_MS);
 }
 
 /** Fibrillation and noise can leave a bump in the median beat, but single beats do not repeat it. */
@@ -92,8 +106,8 @@ export function findPWave(
   if (!peak) return 'notFound';
 
   const bounds = {
-    onsetIndex: Math.max(startIndex, findFootIndex(levelsUv, peak, -1)),
-    endIndex: Math.min(endIndex, findFootIndex(levelsUv, peak, 1)),
+    onsetIndex: Math.max(startIndex, findEdgeIndex(levelsUv, peak, -1)),
+    endIndex: Math.min(endIndex, findEdgeIndex(levelsUv, peak, 1)),
   };
   const length = bounds.endIndex - bounds.onsetIndex;
   if (length < MIN_P_LENGTH || length > MAX_P_LENGTH) return 'notFound';

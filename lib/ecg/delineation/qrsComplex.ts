@@ -19,8 +19,10 @@ const QRS_SMOOTHING_SIGMA_MS = 7;
 const CURVATURE_WEIGHT = 1.5;
 
 const CORE_RADIUS = toSampleCount(40);
+/** Reaches the end of a bundle branch block, but not the start of a P wave. */
 const OUTER_FLANK_RADIUS = toSampleCount(112);
 const MIN_FLANK_SLOPE_RATIO = 0.1;
+/** One millimetre on paper. */
 const MIN_FLANK_HEIGHT_UV = 100;
 
 // A reader sees the trace at a fixed gain, so the threshold has an absolute and a relative part.

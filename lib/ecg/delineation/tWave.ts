@@ -29,6 +29,7 @@ const LATEST_LIMB_RR_RATIO = 0.7;
 const MIN_T_HEIGHT_UV = 35;
 /** A later wave that is this many times taller may be the real T wave. */
 const MAX_LATER_HEIGHT_RATIO = 2;
+/** A taller wave cannot be the next P wave. */
 const MAX_P_HEIGHT_UV = 200;
 /** The last limb must end this near the baseline, as a share of the height of the wave. */
 const MAX_OVERSHOOT_RATIO = 0.8;
@@ -40,6 +41,7 @@ const VISIBLE_LOBE_UV = 50;
 /** A slower return is the recorder's own high-pass filter recovering from the T wave. */
 const MIN_LOBE_SLOPE_RATIO = 0.3;
 const MAX_END_SLOPE_RATIO = 0.8;
+/** More than noise moves the end of one limb, and less than the distance to another limb. */
 const MAX_HALF_DISAGREEMENT = toSampleCount(60);
 
 function getStrength({ slope, returnUv }: Limb): number {
