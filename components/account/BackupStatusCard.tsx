@@ -14,7 +14,6 @@ import { StatusCard } from './StatusCard';
 import { summarizeBackup } from './summarizeBackup';
 import { useManualSync } from './useManualSync';
 
-
 export function BackupStatusCard({ status }: { status: ActiveAccountStatus }): ReactElement {
   const localizer = useLocalizer();
   const { getNow } = useDependencies();

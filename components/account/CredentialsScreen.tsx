@@ -19,8 +19,6 @@ import { UnlockScreen } from './UnlockScreen';
 import { useAccountRequest } from './useAccountRequest';
 import { useLeaveSignIn } from './useLeaveSignIn';
 
-
-
 const MODES = {
   signIn: {
     service: signIn,

@@ -19,8 +19,6 @@ import { PointList } from './PointList';
 import { RequestError } from './RequestError';
 import { useAccountRequest } from './useAccountRequest';
 
-
-
 export function DeleteCloudDataScreen(): ReactElement {
   const { t } = useLocalizer();
   const request = useAccountRequest(deleteCloudData);

@@ -10,7 +10,6 @@ import type { Tone } from '@/components/ui/tones';
 
 import { IconBadge } from './IconBadge';
 
-
 interface FormScreenProps {
   headerTitle: string;
   icon: LucideIcon;

@@ -20,7 +20,6 @@ import { RecoveryCodeCard } from './RecoveryCodeCard';
 import { RequestError } from './RequestError';
 import { useAccountRequest } from './useAccountRequest';
 
-
 /** Shows a new code, which takes effect when the user confirms having saved it. */
 export function RecoveryCodeScreen(): ReactElement {
   const { t } = useLocalizer();

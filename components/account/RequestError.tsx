@@ -8,7 +8,6 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 import { describeCloudError } from './describeCloudError';
 
-
 interface RequestErrorProps {
   title: string;
   error: Error | null;

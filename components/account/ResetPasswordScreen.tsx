@@ -17,8 +17,6 @@ import { FormScreen } from './FormScreen';
 import { RequestError } from './RequestError';
 import { useAccountRequest } from './useAccountRequest';
 
-
-
 export function ResetPasswordScreen({
   initialEmail = '',
 }: {

@@ -14,7 +14,6 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { BackupIllustration } from './BackupIllustration';
 import { PointList } from './PointList';
 
-
 export function SignedOutAccount(): ReactElement {
   const { t } = useLocalizer();
   return (

@@ -16,8 +16,6 @@ import { FormScreen } from './FormScreen';
 import { RequestError } from './RequestError';
 import { useAccountRequest } from './useAccountRequest';
 
-
-
 const CODE_PLACEHOLDER = 'XXXX-XXXX-XXXX-XXXX-XXXX-XXXX';
 
 interface UnlockScreenProps {

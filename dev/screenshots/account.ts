@@ -1,7 +1,6 @@
 import type { Credentials } from '@/types/account';
 import type { Page } from 'playwright-core';
 
-
 import type { ScreenState } from './screenState';
 import { TEST_LOGINS } from '../account/testLogins';
 
@@ -16,6 +15,10 @@ function pressButton(name: string): Step {
 
 function waitForText(text: string): Step {
   return (page) => page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+function waitForProgress(page: Page): Promise<void> {
+  return page.locator('[role=progressbar]:not([aria-valuenow="0"])').waitFor();
 }
 
 function fillField(label: string, text: string): Step {
@@ -83,7 +86,7 @@ export const ACCOUNT_STATES: ScreenState[] = [
   ]),
   createState('locked'),
   createState('other-user'),
-  createState('backing-up', 'backing-up', [waitForText('Backing up…')]),
+  createState('backing-up', 'backing-up', [waitForProgress]),
   createState('restoring', 'slow-restore', [...SIGN_IN, waitForText('30 of')]),
   createState('damaged', 'damaged', [...SIGN_IN, waitForText('damaged')]),
   createState('backed-up'),

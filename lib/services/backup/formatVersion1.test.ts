@@ -6,7 +6,6 @@ import { syncBackup } from './syncBackup';
 import { signIn } from '../account/authentication';
 import { unlockWithRecoveryCode } from '../account/unlock';
 
-
 // Users have backups in this format, so the fixture must never be generated again.
 const UID = 'user-1';
 const EMAIL = 'fixture@example.com';
