@@ -1,5 +1,5 @@
 import { markup } from './markup';
-import { createBlockSection, paginateSections, SECTION_GAP_PT } from './pagination';
+import { createBlockSection, keepOnOnePage, paginateSections, SECTION_GAP_PT } from './pagination';
 
 function createRow(text, heightPt) {
   return { heightPt, render: () => markup`${text}` };
@@ -44,6 +44,12 @@ test('a tall first row that cannot split starts on the next page', () => {
   const table = createTable([createRow('b', 80)], 20);
 
   expect(listPageTexts([createBlockSection(createRow('a', 50)), table])).toEqual(['a', '[b]']);
+});
+
+test('a table that is kept on one page leaves no single row behind', () => {
+  const table = keepOnOnePage(createTable([...'bcd'].map((text) => createRow(text, 30))), 100);
+
+  expect(listPageTexts([createBlockSection(createRow('a', 10)), table])).toEqual(['a', '[bcd]']);
 });
 
 test('a table without rows is left out', () => {

@@ -37,6 +37,13 @@ export function sumHeightsPt(blocks: readonly Block[]): number {
   return sum(blocks, ({ heightPt }) => heightPt);
 }
 
+/** Moves `section` whole to the next page rather than split it, if one page can hold it. */
+export function keepOnOnePage(section: Section, pageHeightPt: number): Section {
+  const rowsHeightPt = sumHeightsPt(section.rows);
+  const fitsOnePage = section.frameHeightPt + rowsHeightPt <= pageHeightPt;
+  return fitsOnePage ? { ...section, minStartHeightPt: rowsHeightPt } : section;
+}
+
 function canStartIn(row: Row, availablePt: number): boolean {
   return row.heightPt <= availablePt || Boolean(row.split?.(availablePt));
 }

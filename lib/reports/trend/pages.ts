@@ -1,6 +1,6 @@
 import { resolveTimeRange } from '@/lib/trends/periods';
 
-import { paginateSections } from '../layout/pagination';
+import { keepOnOnePage, paginateSections } from '../layout/pagination';
 import { joinPhrases } from '../layout/text';
 import { getPageSize } from '../paper';
 import { getContentHeightPt, type ReportLayout } from '../parts/document';
@@ -63,7 +63,7 @@ export function layoutTrendReport(model: TrendModel, getDetail: DetailLookup): R
     createNotesTable(model),
     createEditsTable(model, getDetail),
     createMethodSection(model),
-    createRecordingsTable(model),
+    keepOnOnePage(createRecordingsTable(model), pageHeightPt),
   ];
   // Without charts, page 1 has room for the details.
   const [leadingSections, laterSections] = model.hasTrend
