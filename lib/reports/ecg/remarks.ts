@@ -44,7 +44,6 @@ function describeEdit(
       ? t('ecgReport.remarks.markerChange', { marker: t(`measures.markers.${name}`), change })
       : [];
   });
-  if (changes.length === 0) return translateRichText(t, 'ecgReport.remarks.editedUnchanged');
   const changedValues = parameters
     .filter(({ getValue }) => getValue(values) !== getValue(automaticValues))
     .map(({ label: measure, getValue }) => {
