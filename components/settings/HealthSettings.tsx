@@ -9,16 +9,12 @@ import { ImportFailureNotice } from '@/components/recordings/ImportFailureNotice
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Text } from '@/components/ui/Text';
+import { useConnectHealthStore } from '@/lib/hooks/useConnectHealthStore';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useIsImporting, useStartImport } from '@/lib/hooks/useImport';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useServiceMutation } from '@/lib/hooks/useService';
-import {
-  connectHealthStore,
-  disconnectHealthStore,
-  type HealthStatus,
-} from '@/lib/services/healthAccess';
-import { showToast } from '@/lib/stores/toast';
+import { disconnectHealthStore, type HealthStatus } from '@/lib/services/healthAccess';
 
 import { HealthAccessSteps } from './HealthAccessSteps';
 import { describeLastCheck, getHealthState } from './healthState';
@@ -73,10 +69,7 @@ function DisconnectAction(): ReactElement {
 export function HealthSettings({ status }: { status: HealthStatus }): ReactElement {
   const { t } = useLocalizer();
   const startImport = useStartImport();
-  const connect = useServiceMutation(connectHealthStore, {
-    onSuccess: () => startImport('foreground'),
-    onError: () => showToast({ message: t('recordings.access.requestFailed') }),
-  });
+  const connect = useConnectHealthStore(() => startImport('foreground'));
   const state = getHealthState(status);
   const isLinked = state !== 'disconnected' && state !== 'unavailable';
   return (
