@@ -50,7 +50,7 @@ export function DetailHeader({ onDelete }: { onDelete: () => void }): ReactEleme
               icon={Share}
               label={t('detail.share')}
               onPress={() =>
-                router.push({ pathname: '/export', params: { recordingId: recording.id } })
+                router.navigate({ pathname: '/export', params: { recordingId: recording.id } })
               }
             />
             <IconButton

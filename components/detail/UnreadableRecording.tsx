@@ -38,7 +38,7 @@ export function UnreadableRecording(): ReactElement {
   const title = t('measures.quality.unreadable');
   const body = t('detail.unreadable.body', { reason: getMissingValueReason(t, analysis, 'HR') });
   return (
-    <TabPage>
+    <TabPage hasSummary={false}>
       {hasTrace ? (
         <>
           <Notice icon={TriangleAlert} tone="warning" title={title} message={body} />

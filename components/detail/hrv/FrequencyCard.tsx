@@ -43,7 +43,7 @@ function ShortSpectrum({ spectrum }: { spectrum: SpectrumPoint[] }): ReactElemen
   const { fontScale } = useWindowDimensions();
   return (
     <LeftToRight className="flex-row flex-wrap gap-1">
-      <View className="grow gap-1" style={{ width: MIN_NOTICE_WIDTH_PT * fontScale }}>
+      <View className="max-w-full grow gap-1" style={{ width: MIN_NOTICE_WIDTH_PT * fontScale }}>
         <View className="grow justify-center gap-0.5 rounded-lg bg-muted p-1.5">
           <Text className="text-center font-semibold text-caption text-muted-foreground">
             {t('detail.hrv.lf')}

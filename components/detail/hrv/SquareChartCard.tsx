@@ -30,7 +30,7 @@ export function SquareChartCard({
   const [size, setSize] = useState(0);
   const title = t(`detail.hrv.titles.${topic}`);
   return (
-    <View className="grow" style={{ width: MIN_CARD_WIDTH_PT * fontScale }}>
+    <View className="max-w-full grow" style={{ width: MIN_CARD_WIDTH_PT * fontScale }}>
       <ExplanationButton topic={topic} title={title} summary={summary} className="grow">
         <Card className="grow p-3">
           <Text className="font-semibold">{title}</Text>

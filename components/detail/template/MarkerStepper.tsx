@@ -50,7 +50,9 @@ export function MarkerStepper({ name, markers, values, onStep }: MarkerStepperPr
         />
         <View className="flex-1 flex-row flex-wrap justify-evenly gap-x-1">
           {MARKER_MEASURES[name].map((measureKey) => (
-            <MeasureValue key={measureKey} measureKey={measureKey} values={values} />
+            <View key={measureKey} className="max-w-full">
+              <MeasureValue measureKey={measureKey} values={values} />
+            </View>
           ))}
         </View>
         <IconButton

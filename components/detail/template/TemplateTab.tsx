@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { LeftToRight } from '@/components/ui/Direction';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { MARKER_NAMES } from '@/lib/ecg';
@@ -32,12 +33,14 @@ function TemplateEditor({ thresholds }: { thresholds: Thresholds }): ReactElemen
         selectedName={selectedName}
         actions={actions}
       />
-      <SegmentedControl
-        label={t('detail.template.marker')}
-        options={MARKER_NAMES.map((value) => ({ value, label: t(`measures.markers.${value}`) }))}
-        value={selectedName}
-        onChange={actions.selectMarker}
-      />
+      <LeftToRight>
+        <SegmentedControl
+          label={t('detail.template.marker')}
+          options={MARKER_NAMES.map((value) => ({ value, label: t(`measures.markers.${value}`) }))}
+          value={selectedName}
+          onChange={actions.selectMarker}
+        />
+      </LeftToRight>
       {isPlaced ? (
         <MarkerStepper
           name={selectedName}
@@ -86,7 +89,7 @@ export function TemplateTab(): ReactElement {
   const thresholdsQuery = useThresholds();
   if (!thresholdsQuery.data) return <QueryFallback queries={[thresholdsQuery]} />;
   return (
-    <TabPage banners={<UrgentCaution />} actions={<DraftButtons />}>
+    <TabPage hasSummary={false} banners={<UrgentCaution />} actions={<DraftButtons />}>
       <TemplateEditor thresholds={thresholdsQuery.data} />
     </TabPage>
   );
