@@ -23,7 +23,7 @@ interface MarkerStepperProps {
   onStep: (direction: 1 | -1) => void;
 }
 
-const STEP_BUTTON_CLASSES = 'size-12 rounded-xl border border-border';
+const STEP_BUTTON_CLASSES = 'rounded-xl border border-border';
 
 function describePosition(
   { t, formatChange }: Localizer,
@@ -40,8 +40,8 @@ export function MarkerStepper({ name, markers, values, onStep }: MarkerStepperPr
   const localizer = useLocalizer();
   const { automaticMarkers } = useDetail().analysis;
   return (
-    <Card className="gap-1.5 p-2.5">
-      <LeftToRight className="flex-row items-center gap-2">
+    <Card className="gap-1.5 p-2">
+      <LeftToRight className="flex-row items-center gap-1">
         <IconButton
           icon={Minus}
           label={localizer.t('detail.template.earlier')}
