@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { deleteCloudData } from '@/lib/services/account/deleteCloudData';
 import { importRecordings } from '@/lib/services/import/importRecordings';
 import { connectWithings } from '@/lib/services/withings/connectWithings';
 import { disconnectWithings } from '@/lib/services/withings/disconnectWithings';
@@ -93,6 +94,14 @@ describe('disconnecting', () => {
     await disconnectWithings(phone);
 
     expect(await listWithingsRecordings(phone)).toHaveLength(2);
+  });
+
+  test('is part of "Delete cloud data"', async () => {
+    const { phone, uid, credentials } = await createSignedInPhone();
+
+    await deleteCloudData(phone, credentials.password);
+
+    expect(await readServerLink(uid)).toBeUndefined();
   });
 
   test('during a sync does not mark the link expired', async () => {
