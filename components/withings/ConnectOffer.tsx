@@ -34,7 +34,7 @@ export function ConnectOffer({
         </>
       }
     >
-      <PrivacyPoints />
+      {!isExpired && <PrivacyPoints />}
     </StepLayout>
   );
 }

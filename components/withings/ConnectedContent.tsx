@@ -13,10 +13,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { useIsImporting, useStartImport } from '@/lib/hooks/useImport';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useRecordingCount } from '@/lib/hooks/useRecordings';
+import { useWithingsRecordingCount } from '@/lib/hooks/useWithings';
 import type { Localizer } from '@/lib/i18n/localizer';
 import type { WithingsStatus } from '@/lib/services/withings/withingsStatus';
-import { NO_FILTERS } from '@/lib/trends/periods';
 
 import { DisconnectButton } from './DisconnectButton';
 import { SyncNotice } from './SyncNotice';
@@ -34,7 +33,7 @@ export function ConnectedContent({ status }: { status: WithingsStatus }): ReactE
   const { t, formatNumber } = localizer;
   const startImport = useStartImport();
   const isImporting = useIsImporting();
-  const { data: recordingCount = null } = useRecordingCount({ ...NO_FILTERS, source: 'withings' });
+  const recordingCount = useWithingsRecordingCount();
 
   return (
     <ScrollContent>

@@ -1,6 +1,5 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Server from 'lucide-react-native/icons/server';
-import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 
 import { StepPoints } from '@/components/firstRun/StepPoints';
@@ -13,7 +12,6 @@ export function PrivacyPoints(): ReactElement {
       points={[
         { icon: Server, text: t('withings.privacy.server') },
         { icon: KeyRound, text: t('withings.privacy.signIn') },
-        { icon: Unlink, text: t('withings.privacy.disconnect') },
       ]}
     />
   );

@@ -1,30 +1,36 @@
 import type { ScreenState } from './screenState';
 
-/** Shows the Withings screen in the scenario `withings-<name>`, after a press on `buttonName`. */
-function createState(name: string, buttonName?: string): ScreenState {
+/** Opens the scenario `withings-<name>`, presses `buttonName` and waits for `expectedText`. */
+function createState(name: string, expectedText: RegExp, buttonName?: string): ScreenState {
   return {
     name: `withings-${name}`,
     scenario: `withings-${name}`,
     path: '/settings/withings',
     async reachState(page) {
       if (buttonName) await page.getByRole('button', { name: buttonName }).click();
+      await page.getByText(expectedText).filter({ visible: true }).last().waitFor();
     },
   };
 }
 
+const EXPIRED_STATE = createState('expired', /Reconnect Withings/);
+
 export const WITHINGS_STATES: ScreenState[] = [
-  createState('disconnected'),
-  createState('connecting', 'Connect Withings'),
-  createState('denied', 'Connect Withings'),
-  createState('connected'),
-  { ...createState('syncing'), reachState: (page) => page.getByText('10 of 14').last().waitFor() },
-  createState('offline'),
-  createState('rate-limited'),
-  createState('not-permitted'),
-  createState('unreachable'),
-  { ...createState('connected', 'Disconnect'), name: 'withings-disconnect-dialog' },
-  createState('expired'),
-  { ...createState('expired'), name: 'withings-expired-recordings', path: '/' },
-  { ...createState('expired'), name: 'withings-expired-settings', path: '/settings' },
-  createState('unavailable'),
+  createState('disconnected', /Connect Withings/),
+  createState('connecting', /Connect Withings/, 'Connect Withings'),
+  createState('denied', /did not allow/, 'Connect Withings'),
+  createState('connected', /^14$/),
+  createState('syncing', /10 of 14/),
+  createState('offline', /^14$/),
+  createState('rate-limited', /is busy/),
+  createState('not-permitted', /does not share/),
+  createState('unreachable', /Could not reach/),
+  {
+    ...createState('connected', /stop arriving/, 'Disconnect'),
+    name: 'withings-disconnect-dialog',
+  },
+  EXPIRED_STATE,
+  { ...EXPIRED_STATE, name: 'withings-expired-recordings', path: '/' },
+  { ...EXPIRED_STATE, name: 'withings-expired-settings', path: '/settings' },
+  createState('unavailable', /is unavailable/),
 ];
