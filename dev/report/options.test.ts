@@ -42,6 +42,7 @@ test.each([
   [`${VALID} --format json`, '--output-file must end in .json for --format json, got "a.pdf"'],
   [`${VALID} --birth-date 1971-02-30`, '--birth-date must be a date in the form YYYY-MM-DD'],
   [`${VALID} --birth-date 2999-01-01`, '--birth-date must not be in the future'],
+  [`${VALID} --name ${'a'.repeat(101)}`, '--name must have at most 100 characters'],
   [`${VALID} --sex f`, '--sex must be one of female, male, other, got "f"'],
   [`${VALID} --language xx`, '--language must be one of '],
   [`${VALID} --paper a3`, '--paper must be one of a4, letter, got "a3"'],

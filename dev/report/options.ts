@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import { LANGUAGES } from '@/lib/i18n/languages';
 import type { Paper } from '@/lib/reports/paper';
 import { EXPORT_FORMATS, type ExportFormat } from '@/lib/services/export/types';
+import { MAX_NAME_LENGTH, SEXES } from '@/lib/services/personalDetailsSchema';
 import type { PersonalDetails } from '@/types/profile';
 import { z } from 'zod';
 
@@ -64,9 +65,13 @@ const valuesSchema = z.object({
     .optional(),
   'output-file': pathSchema,
   format: createChoiceSchema(EXPORT_FORMATS),
-  name: z.string().trim().optional(),
+  name: z
+    .string()
+    .trim()
+    .max(MAX_NAME_LENGTH, `must have at most ${MAX_NAME_LENGTH} characters`)
+    .optional(),
   'birth-date': z.string().trim().pipe(birthDateSchema).optional(),
-  sex: createChoiceSchema(['female', 'male', 'other']).nullable().default(null),
+  sex: createChoiceSchema(SEXES).nullable().default(null),
   phi: z.boolean(),
   language: createChoiceSchema(LANGUAGES.map(({ code }) => code)),
   paper: createChoiceSchema(['a4', 'letter']),
