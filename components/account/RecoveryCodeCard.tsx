@@ -31,7 +31,7 @@ export function RecoveryCodeCard({ recoveryCode }: { recoveryCode: string }): Re
       >
         {groups.map((group, index) => (
           <View key={index} className="grow rounded-xl bg-muted py-3" style={{ flexBasis }}>
-            <Text className="text-center font-semibold text-value tracking-wider">{group}</Text>
+            <Text className="text-center font-semibold text-value">{group}</Text>
           </View>
         ))}
       </LeftToRight>

@@ -2,7 +2,7 @@ import pTimeout from 'p-timeout';
 
 import { CloudError } from '@/lib/backup/cloudError';
 
-export const ACCOUNT_TIMEOUT_MS = 15_000;
+const ACCOUNT_TIMEOUT_MS = 15_000;
 
 /** Rejects with reason `timeout` after `ACCOUNT_TIMEOUT_MS`. The request itself continues. */
 export function applyTimeout<Result>(request: Promise<Result>): Promise<Result> {
