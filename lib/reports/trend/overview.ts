@@ -60,10 +60,17 @@ const TIGHT: Density = {
   hasNoteKey: false,
   minPlotsHeightPt: 105,
 };
-const WITHOUT_BEATS: Density = { ...COMPACT, hasNoteKey: false, hasBeats: false };
+const TIGHTEST: Density = { ...TIGHT, hasBeats: false };
 
 /** Long translations, Letter paper and a long name each call for a later entry. */
-const DENSITIES = [SPACIOUS, REGULAR, COMPACT, { ...COMPACT, hasNoteKey: false }, TIGHT];
+const DENSITIES = [
+  SPACIOUS,
+  REGULAR,
+  COMPACT,
+  { ...COMPACT, hasNoteKey: false },
+  TIGHT,
+  { ...COMPACT, hasNoteKey: false, hasBeats: false },
+];
 
 const MAX_PLOTS_HEIGHT_PT = 230;
 const BULLET_WIDTH_PT = 10.5;
@@ -147,7 +154,7 @@ export function layoutOverview(
     );
   }
 
-  const density = DENSITIES.find((candidate) => getSpareHeightPt(candidate) >= 0) ?? WITHOUT_BEATS;
+  const density = DENSITIES.find((candidate) => getSpareHeightPt(candidate) >= 0) ?? TIGHTEST;
   const plotsHeightPt = density.minPlotsHeightPt + Math.max(0, getSpareHeightPt(density));
   return {
     sections: createSections(density, Math.min(MAX_PLOTS_HEIGHT_PT, plotsHeightPt)),

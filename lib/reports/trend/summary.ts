@@ -1,10 +1,11 @@
 import { groups, rollups, sort, sum } from 'd3-array';
 import type { ParseKeys } from 'i18next';
 
+import type { Localizer } from '@/lib/i18n/localizer';
 import { isGoodReading } from '@/lib/trends/readings';
 
 import type { Series, TrendModel } from './model';
-import { joinText, type RichText, type Text, translateRichText } from '../layout/text';
+import { joinText, type RichText, styleText, type Text, translateRichText } from '../layout/text';
 import { formatNumberRange, formatWatchLabel } from '../parts/phrases';
 
 type SummaryKey<Key = ParseKeys> = Key extends `report.summary.${infer Name}` ? Name : never;
@@ -17,6 +18,11 @@ const LOWER_QTC_LEVEL_MS = 480;
 const UPPER_QTC_LEVEL_MS = 500;
 
 const INSIDE_RANGE_KEYS = ['oneInside', 'twoInside', 'threeInside'] as const;
+
+/** A line may not break at the dash. */
+function formatRange(localizer: Localizer, min: number, max: number): RichText {
+  return styleText(formatNumberRange(localizer, min, max), 'nowrap');
+}
 
 function describeLatestQtc({
   qtc,
@@ -54,7 +60,7 @@ function describeOutOfRange({ localizer }: TrendModel, series: Series): Sentence
   if (!threshold) return [];
   const values = {
     measure: localizer.t(`measures.labels.${key}`),
-    range: formatNumberRange(localizer, threshold.minMs, threshold.maxMs),
+    range: formatRange(localizer, threshold.minMs, threshold.maxMs),
   };
   const sides = [
     { side: 'above', part: aboveCount },
@@ -75,7 +81,7 @@ function describeQtcRange(model: TrendModel): Sentence[] {
   if (!threshold) return [['noRange']];
   const sentences = describeOutOfRange(model, model.qtc);
   if (sentences.length > 0) return sentences;
-  const range = formatNumberRange(model.localizer, threshold.minMs, threshold.maxMs);
+  const range = formatRange(model.localizer, threshold.minMs, threshold.maxMs);
   return [[readings.length === 1 ? 'single.inside' : 'inside', { range }]];
 }
 
@@ -105,7 +111,7 @@ function describeHighestQtc({
 
 function describeHeartRate({ heartRate: { lowest, highest }, localizer }: TrendModel): Sentence[] {
   if (!lowest || !highest) return [];
-  return [['heartRate', { range: formatNumberRange(localizer, lowest.value, highest.value) }]];
+  return [['heartRate', { range: formatRange(localizer, lowest.value, highest.value) }]];
 }
 
 function describeOtherRanges(model: TrendModel): Sentence[] {
