@@ -12,7 +12,7 @@ export interface Language {
 export const ENGLISH: Language = {
   code: 'en',
   nativeName: 'English',
-  loadMessages: () => require('@/locales/en').default,
+  loadMessages: () => require('@/locales/en.json'),
 };
 
 export const LANGUAGES: readonly Language[] = [ENGLISH];
