@@ -2,6 +2,15 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
+
+/** expo-notifications always adds the push entitlement, but the app's notifications are local. */
+function removePushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+}
 
 /** Adds the settings that come from `locales/` to those of app.json. */
 export default function createConfig({ config, projectRoot }: ConfigContext): Partial<ExpoConfig> {
@@ -15,14 +24,16 @@ export default function createConfig({ config, projectRoot }: ConfigContext): Pa
   }
 
   return {
-    ...config,
+    ...removePushEntitlement(config as ExpoConfig),
     locales: Object.fromEntries(
       languageCodes.map((code) => [code, { ios: readPermissionTexts(code) }]),
     ),
     plugins: [
       ...(config.plugins ?? []),
       ['@kingstinct/react-native-healthkit', { ...readPermissionTexts('en'), background: false }],
-      ['expo-localization', { supportedLocales: languageCodes }],
+      // `LanguageDirection` mirrors the layout. React Native's own RTL mode follows the phone's
+      // language instead, and would reverse the scroll offsets of the left-to-right Signal list.
+      ['expo-localization', { supportedLocales: languageCodes, supportsRTL: false }],
     ],
   };
 }

@@ -60,6 +60,14 @@ describe('the native configuration', () => {
     expect(ios.entitlements['com.apple.developer.healthkit.background-delivery']).toBeFalsy();
   });
 
+  test('has no push entitlement', () => {
+    expect(ios.entitlements).not.toHaveProperty('aps-environment');
+  });
+
+  test("keeps React Native's layout direction independent of the phone's language", () => {
+    expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  });
+
   test('has usage strings for Health only', () => {
     // expo-dev-client adds the local network string and strips it from release builds.
     const usageKeys = Object.keys(ios.infoPlist).filter((key) =>
