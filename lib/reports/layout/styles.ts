@@ -107,8 +107,9 @@ const ECG_PAPER_CSS = `
 .ecg-paper .span path { stroke: ${COLORS.accent}; stroke-width: 0.22 }
 .ecg-paper .span text { fill: ${COLORS.accent}; font-weight: 600 }`;
 
+/** expo-print does not wait for fonts, and without `swap` text is invisible while one loads. */
 function buildFontFace(base64: string, weight: number): string {
-  return `@font-face { font-family: Inter; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64}) }`;
+  return `@font-face { font-family: Inter; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${base64}) }`;
 }
 
 function buildTextStyleRule([name, style]: [string, TextStyle]): string {
