@@ -8,7 +8,7 @@ import { MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 /** Fits three digits at the default text size. */
-const MIN_INPUT_WIDTH_PT = 42;
+const INPUT_WIDTH_PT = 42;
 
 interface LimitFieldProps {
   ref: RefCallBack;
@@ -70,11 +70,12 @@ export function LimitField({
         inputAccessoryViewButtonLabel={t('common.done')}
         selectTextOnFocus
         textAlign={textAlign}
+        // With `grow`, Yoga would measure the field at the row's full width and reserve a second row.
         className={mergeClasses(
-          'flex-none grow font-semibold text-[17px]',
+          'ms-auto flex-none font-semibold text-[17px]',
           isMuted && 'text-muted-foreground',
         )}
-        style={{ textAlign, width: MIN_INPUT_WIDTH_PT * Math.min(fontScale, MAX_FONT_SCALE) }}
+        style={{ textAlign, width: INPUT_WIDTH_PT * Math.min(fontScale, MAX_FONT_SCALE) }}
       />
       <Text aria-hidden className="text-caption text-muted-foreground">
         {t('measures.units.ms')}

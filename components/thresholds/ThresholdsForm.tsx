@@ -98,7 +98,7 @@ export function ThresholdsForm({ thresholds, qtcFormula }: ThresholdsFormProps):
           onPress={restoreDefaults}
         />
         <Button
-          className="min-w-[40%] grow"
+          className="min-w-28 grow"
           label={t('common.save')}
           disabled={!isDirty || !isValid}
           isBusy={save.isPending}
