@@ -11,7 +11,7 @@ interface ChartTextProps extends TextProps {
   children: string;
 }
 
-/** A label inside an `Svg`. */
+/** A number, a unit or a Latin abbreviation inside an `Svg`. Words need `ChartLabel`. */
 export function ChartText({
   color = 'mutedForeground',
   weight = 'normal',

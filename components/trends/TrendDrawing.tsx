@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import Svg from 'react-native-svg';
 
+import { ChartLabel } from '@/components/charts/ChartLabel';
 import { ChartText } from '@/components/charts/ChartText';
 import type { Rectangle } from '@/lib/charts/geometry';
 import { formatNoteMarker } from '@/lib/charts/noteMarkers';
@@ -19,6 +20,7 @@ interface TrendDrawingProps {
 }
 
 const LABEL_BASELINE_OFFSET = 4;
+const TIME_LABEL_WIDTH = 100;
 
 /** Memoized, so that scrubbing does not draw the chart again. */
 export const TrendDrawing = memo(function TrendDrawing({
@@ -30,33 +32,39 @@ export const TrendDrawing = memo(function TrendDrawing({
   const colors = useThemeColors();
   const { formatNumber, formatDate } = useLocalizer();
   return (
-    <Svg width={width} height={height}>
-      <TrendSeries layout={layout} plot={plot} colors={colors} />
-      {layout.valueTicks.map(({ y, value, isLimit }) => (
-        <ChartText
-          key={value}
-          x={width}
-          y={y + LABEL_BASELINE_OFFSET}
-          textAnchor="end"
-          color={isLimit ? 'accent' : 'mutedForeground'}
-          weight={isLimit ? 'semibold' : 'normal'}
-        >
-          {formatNumber(value)}
-        </ChartText>
-      ))}
+    <>
+      <Svg width={width} height={height}>
+        <TrendSeries layout={layout} plot={plot} colors={colors} />
+        {layout.valueTicks.map(({ y, value, isLimit }) => (
+          <ChartText
+            key={value}
+            x={width}
+            y={y + LABEL_BASELINE_OFFSET}
+            textAnchor="end"
+            color={isLimit ? 'accent' : 'mutedForeground'}
+            weight={isLimit ? 'semibold' : 'normal'}
+          >
+            {formatNumber(value)}
+          </ChartText>
+        ))}
+        {layout.noteMarkers.map((marker) => (
+          <NotePill
+            key={marker.firstNumber}
+            centerX={marker.x}
+            width={marker.width}
+            label={formatNoteMarker(marker, formatNumber)}
+          />
+        ))}
+      </Svg>
       {layout.timeTicks.map(({ x, timestamp, dateStyle }) => (
-        <ChartText key={timestamp} x={x} y={height - LABEL_BASELINE_OFFSET} textAnchor="middle">
+        <ChartLabel
+          key={timestamp}
+          className="bottom-0 text-center"
+          style={{ left: x - TIME_LABEL_WIDTH / 2, width: TIME_LABEL_WIDTH }}
+        >
           {formatDate(timestamp, dateStyle)}
-        </ChartText>
+        </ChartLabel>
       ))}
-      {layout.noteMarkers.map((marker) => (
-        <NotePill
-          key={marker.firstNumber}
-          centerX={marker.x}
-          width={marker.width}
-          label={formatNoteMarker(marker, formatNumber)}
-        />
-      ))}
-    </Svg>
+    </>
   );
 });

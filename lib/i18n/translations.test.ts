@@ -9,6 +9,11 @@ const COUNT_PLACEHOLDERS = ['{{count}}', '{{number}}'];
 /** These forms stand for exactly one number, which the language says with the noun alone. */
 const FORMS_WITHOUT_NUMERAL = { ar: /_(zero|one|two)$/, he: /_(one|two)$/ };
 
+/** `ChartText` draws these messages, and on Android it cannot draw right-to-left text. */
+const SVG_TEXT_KEYS =
+  /^(detail\.(valueMs|signal\.rr|hrv\.(hertz|lf|hf))|measures\.labels\.(P|QRS|T))$/;
+const RTL_LETTER = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+
 function flattenMessages(tree, prefix = '') {
   return Object.entries(tree).flatMap(([key, value]) =>
     typeof value === 'string'
@@ -75,6 +80,12 @@ describe.each(FILE_CODES.filter((code) => code !== 'en'))('%s', (code) => {
     const faults = listFaults((text, englishText) =>
       englishText.match(UNTRANSLATED_TERMS)?.some((term) => !text.includes(term)),
     );
+
+    expect(faults).toEqual([]);
+  });
+
+  test('has no right-to-left letters in SVG text', () => {
+    const faults = listFaults((text, _, key) => SVG_TEXT_KEYS.test(key) && RTL_LETTER.test(text));
 
     expect(faults).toEqual([]);
   });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
-import { ChartText } from '@/components/charts/ChartText';
+import { ChartLabel } from '@/components/charts/ChartLabel';
 import { LeftToRight } from '@/components/ui/Direction';
 import { layoutBeatThumbnail } from '@/lib/charts/beatThumbnail';
 import { buildEcgGridPaths } from '@/lib/charts/ecgGrid';
@@ -40,17 +40,26 @@ export function Page({ isLandscape = false, title, children }: PageProps): React
         fill="none"
       >
         <Rect width={width} height={height} rx={10} fill={LIGHT_COLORS.card} />
-        {title && (
-          <ChartText x={MARGIN} y={34} fontSize={15} weight="bold" fill={LIGHT_COLORS.foreground}>
-            {title}
-          </ChartText>
-        )}
         <G transform={`translate(${width - MARGIN - 16} 20) scale(0.5)`}>
           <Rect width={32} height={32} rx={LOGO.cornerRadius} fill={LIGHT_COLORS.primary} />
           <Path d={LOGO.tracePath} stroke={LIGHT_COLORS.primaryForeground} strokeWidth={3} />
         </G>
         {children}
       </Svg>
+      {title && (
+        <ChartLabel
+          className="font-bold"
+          style={{
+            left: MARGIN * pointsPerUnit,
+            right: (MARGIN + 20) * pointsPerUnit,
+            top: 19 * pointsPerUnit,
+            fontSize: 15 * pointsPerUnit,
+            color: LIGHT_COLORS.foreground,
+          }}
+        >
+          {title}
+        </ChartLabel>
+      )}
     </LeftToRight>
   );
 }
