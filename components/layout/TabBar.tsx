@@ -3,7 +3,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { mergeClasses } from '@/components/ui/mergeClasses';
@@ -17,6 +17,9 @@ export const TABS = [
   { routeName: 'trends', icon: ChartLine, labelKey: 'common.tabs.trends' },
   { routeName: 'settings', icon: Settings, labelKey: 'common.tabs.settings' },
 ] as const;
+
+/** On iOS, the `tab` role sets no trait, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useLocalizer();
@@ -39,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Pressable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => selectTab(tabIndex)}
             className="min-h-[52px] flex-1 items-center justify-center gap-0.5 px-1 pt-1 active:opacity-60"

@@ -1,10 +1,11 @@
 import { sort } from 'd3-array';
 import { selectionAsync } from 'expo-haptics';
 import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
-import { type AccessibilityActionEvent, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { createAdjustableProps } from '@/components/ui/adjustableProps';
 import type { Point, Rectangle } from '@/lib/charts/geometry';
 import { layoutTrendChart, type TrendChartLayout } from '@/lib/charts/trendChart';
 import type { TrendPoint } from '@/lib/charts/trendPoints';
@@ -20,7 +21,6 @@ export const CHART_HEIGHT = 204;
 const VALUE_LABEL_WIDTH = 30;
 const TIME_LABEL_HEIGHT = 20;
 const NO_SELECTION = -1;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface TrendChartProps {
   trend: MeasureTrend;
@@ -81,9 +81,8 @@ export function TrendChart({
   }, [selectionText, selectedIndex]);
 
   /** A screen reader starts at the newest point and steps from there. */
-  function stepSelection({ nativeEvent }: AccessibilityActionEvent): void {
-    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    const index = selectionText === null ? points.length - 1 : reportedIndex + step;
+  function stepSelection(direction: 1 | -1): void {
+    const index = selectionText === null ? points.length - 1 : reportedIndex + direction;
     if (index < 0 || index >= points.length) return;
     selectedIndex.set(index);
     reportSelection(index);
@@ -91,14 +90,7 @@ export function TrendChart({
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        role="slider"
-        aria-label={summary}
-        aria-valuetext={selectionText ?? undefined}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={stepSelection}
-      >
+      <View {...createAdjustableProps(summary, selectionText ?? undefined, stepSelection)}>
         <TrendDrawing layout={layout} plot={plot} width={width} height={CHART_HEIGHT} />
         <ScrubCursor plot={plot} positions={positions} selectedIndex={selectedIndex} />
       </View>

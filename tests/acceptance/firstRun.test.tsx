@@ -71,7 +71,7 @@ describe('first run', () => {
     await pressButtons(ACCEPT_LABEL, 'Not now', 'Allow notifications');
 
     expect(dependencies.notifier.permission).toBe('denied');
-    expect(screen.getByRole('tab', { name: 'Recordings' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Recordings' })).toBeOnTheScreen();
   });
 
   test('skips health access when the health store is unavailable', async () => {

@@ -11,7 +11,7 @@ test('offers Retry while the key store throws, and opens once it answers', async
 
   await pressButton('Retry');
 
-  expect(screen.getByRole('tab', { name: 'Recordings' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Recordings' })).toBeOnTheScreen();
 });
 
 test('starts again after a confirmation when the key is gone', async () => {
@@ -24,5 +24,5 @@ test('starts again after a confirmation when the key is gone', async () => {
   fireEvent.press(screen.getAllByRole('button', { name: 'Start again' }).at(-1));
   await waitForIdle();
 
-  expect(screen.getByRole('tab', { name: 'Recordings' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Recordings' })).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ async function scrubTo(x: number) {
 }
 
 function stepChart(actionName: 'increment' | 'decrement') {
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 test('tapping a measure moves it into the chart, which has a spoken summary', async () => {
@@ -32,9 +32,17 @@ test('tapping a measure moves it into the chart, which has a spoken summary', as
 
   await pressButton(/^QT\b/);
 
-  expect(screen.getByRole('slider')).toHaveAccessibleName(
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(
     'Chart of QT, 10 Dec 2026 – 8 Jan 2027. Readings: 3. Lowest 380 ms, highest 470 ms, latest 420 ms.',
   );
+});
+
+test('the dates of the time axis are native text, not SVG text', async () => {
+  const { dependencies } = await createDailyHistory(3);
+
+  await renderTrends(dependencies);
+
+  expect(screen.getAllByText(/^\d+ (Dec|Jan)$/).length).toBeGreaterThan(1);
 });
 
 test('tapping the scrubbed reading opens its recording', async () => {
@@ -74,7 +82,7 @@ test('a screen reader steps back from the newest reading', async () => {
   stepChart('decrement');
   stepChart('decrement');
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /7 Jan 2027/ });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /7 Jan 2027/ });
 });
 
 test('an empty period offers the shortest period with a recording', async () => {
@@ -107,6 +115,6 @@ test('opening Trends decrypts no samples', async () => {
 
   await renderTrends({ ...dependencies, cipher: { ...dependencies.cipher, decrypt } });
 
-  expect(screen.getByRole('slider')).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable')).toBeOnTheScreen();
   expect(decrypt).not.toHaveBeenCalled();
 });

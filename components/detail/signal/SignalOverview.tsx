@@ -7,12 +7,12 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { Trace } from '@/components/charts/Trace';
+import { createAdjustableProps } from '@/components/ui/adjustableProps';
 import { Card } from '@/components/ui/Card';
 import { type AmplitudeRange, buildOverviewPath, type SignalPaper } from '@/lib/charts/signalPaper';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { EcgSignal } from '@/types/analysis';
 
-import { createAdjustableProps } from '../adjustableProps';
 import { AxisLabels } from '../AxisLabels';
 import type { SignalScroll } from './useSignalScroll';
 

@@ -4,12 +4,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
 import { WAVE_COLORS } from '@/components/charts/WaveShading';
+import { createAdjustableProps } from '@/components/ui/adjustableProps';
 import { HANDLE_ROW_HEIGHT_PT, HANDLE_WIDTH_PT } from '@/lib/charts/templateEditor';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { MARKER_WAVES } from '@/lib/measures/markerEdits';
 import { useThemeColors } from '@/lib/theme/useThemeColors';
 
-import { createAdjustableProps } from '../adjustableProps';
 import { createMarkerGesture, type MarkerGestureOptions, SNAP_ANIMATION } from './markerGesture';
 import { KNOB_CENTER_Y_PT, MarkerKnob } from './MarkerKnob';
 
