@@ -26,15 +26,16 @@ export interface PhoneOptions {
 }
 
 /** Exports the dev entry for the browser. A development bundle inlines no cached variables. */
-export function buildPreview(): void {
+export function buildPreview(mode: 'development' | 'production' = 'development'): void {
+  const modeFlags = mode === 'development' ? ['--dev'] : [];
   execFileSync(
     'npx',
-    ['expo', 'export', '--dev', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY, 'dev'],
+    ['expo', 'export', ...modeFlags, '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY, 'dev'],
     {
       env: {
         ...process.env,
         ...prepareDevEnvironment(),
-        NODE_ENV: 'development',
+        NODE_ENV: mode,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
       },

@@ -31,3 +31,22 @@ export function createMemoryExportDirectory(): MemoryExportDirectory {
     },
   };
 }
+
+/** Discards the bytes and keeps their count, for exports that are too large to hold in memory. */
+export function createCountingExportDirectory(): ExportDirectory & { getByteCount(): number } {
+  let byteCount = 0;
+  return {
+    createFile: async (fileName) => ({
+      uri: `discarded:///${fileName}`,
+      async appendBytes(bytes) {
+        byteCount += bytes.length;
+      },
+      close: async () => undefined,
+    }),
+    async removeAllFiles() {
+      byteCount = 0;
+    },
+    getAvailableByteCount: () => Infinity,
+    getByteCount: () => byteCount,
+  };
+}
