@@ -39,6 +39,8 @@ test('check 10: in airplane mode a detail opens, a PDF exports and the Withings 
   const dependencies = await createConnectedInstall();
   const { importedIds } = await importRecordings(dependencies);
   dependencies.network.setOnline(false);
+  // Fake timers do not wait for a file read.
+  dependencies.loadReportFonts = async () => ({ regular: '', semiBold: '', bold: '' });
 
   await renderApp(dependencies);
   expect(screen.getByText('Offline — will sync later')).toBeOnTheScreen();
