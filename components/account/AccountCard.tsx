@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -7,15 +6,16 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { DisclosureIndicator } from '@/components/ui/DisclosureIndicator';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { Text } from '@/components/ui/Text';
 import { useAccountStatus } from '@/lib/hooks/useAccountStatus';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useSyncStatus } from '@/lib/stores/syncStatus';
 
-import { IconBadge } from './IconBadge';
 import { type BackupSummary, summarizeBackup } from './summarizeBackup';
+
 
 function useAccountSummary(): BackupSummary {
   const localizer = useLocalizer();
@@ -55,12 +55,12 @@ export function AccountCard(): ReactElement {
       onPress={() => router.push('/account')}
       className="flex-row items-center gap-3 rounded-2xl border border-border bg-card p-3.5 active:bg-muted"
     >
-      <IconBadge icon={icon} tone={tone} />
+      <IconBadge icon={icon} tone={tone} variant="medium" />
       <View className="flex-1">
         <Text className="font-semibold">{t('account.title')}</Text>
         <Text className="text-secondary text-muted-foreground">{detail ?? title}</Text>
       </View>
-      <Icon icon={ChevronRight} color="mutedForeground" size={18} isDirectional />
+      <DisclosureIndicator />
     </Pressable>
   );
 }

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SummaryCard } from '@/components/ui/SummaryCard';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useSyncStatus } from '@/lib/stores/syncStatus';
 import type { ActiveAccountStatus } from '@/types/account';
 
 import { describeCloudError } from './describeCloudError';
-import { StatusCard } from './StatusCard';
 import { summarizeBackup } from './summarizeBackup';
 import { useManualSync } from './useManualSync';
 
@@ -21,9 +21,14 @@ export function BackupStatusCard({ status }: { status: ActiveAccountStatus }): R
   const { startSync, isPending } = useManualSync({ repeatsRestore: false });
   const { t } = localizer;
   const { progress, isSyncing } = syncStatus;
-  const { failureReason, ...summary } = summarizeBackup(localizer, status, syncStatus, getNow());
+  const { failureReason, detail, ...summary } = summarizeBackup(
+    localizer,
+    status,
+    syncStatus,
+    getNow(),
+  );
   return (
-    <StatusCard {...summary}>
+    <SummaryCard {...summary} body={detail}>
       {progress && <ProgressBar label={summary.title} {...progress} />}
       {failureReason && (
         <Notice
@@ -39,6 +44,6 @@ export function BackupStatusCard({ status }: { status: ActiveAccountStatus }): R
         disabled={isSyncing && !isPending}
         onPress={startSync}
       />
-    </StatusCard>
+    </SummaryCard>
   );
 }

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
+import { IconList } from '@/components/ui/IconList';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { passwordSchema } from '@/lib/services/account/credentials';
 import { deleteCloudData } from '@/lib/services/account/deleteCloudData';
@@ -15,7 +16,6 @@ import { showToast } from '@/lib/stores/toast';
 
 import { FormScreen } from './FormScreen';
 import { PasswordField } from './PasswordField';
-import { PointList } from './PointList';
 import { RequestError } from './RequestError';
 import { useAccountRequest } from './useAccountRequest';
 
@@ -41,8 +41,8 @@ export function DeleteCloudDataScreen(): ReactElement {
       title={t('account.deleteData.title')}
       body={t('account.deleteData.body')}
     >
-      <PointList
-        points={[
+      <IconList
+        items={[
           { icon: CloudOff, tone: 'destructive', text: t('account.deleteData.backup') },
           { icon: Unlink, tone: 'destructive', text: t('account.deleteData.withings') },
           { icon: Smartphone, text: t('account.deleteData.localData') },

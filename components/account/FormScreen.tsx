@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
 
-import { IconBadge } from './IconBadge';
 
 interface FormScreenProps {
   headerTitle: string;
@@ -33,7 +33,7 @@ export function FormScreen({
       <Header title={headerTitle} />
       <ScrollContent className="gap-4 px-5 pt-7">
         <View className="items-center px-3 pb-1">
-          <IconBadge icon={icon} tone={tone} isLarge />
+          <IconBadge icon={icon} tone={tone} variant="large" />
           <Text role="heading" className="mt-3 text-center font-bold text-headline">
             {title}
           </Text>

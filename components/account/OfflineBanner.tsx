@@ -20,7 +20,7 @@ export function OfflineBanner(): ReactElement | null {
   const { data: withingsStatus } = useWithingsStatus();
 
   const isActive = status?.state === 'active';
-  const isQueueStuck = isActive && failureReason !== null && isSyncDue(status);
+  const isSyncFailing = isActive && failureReason !== null && isSyncDue(status);
   const needsNetwork = !isOnline && (isActive || withingsStatus?.state === 'connected');
   const needsUser =
     status?.state === 'locked' ||
@@ -36,7 +36,7 @@ export function OfflineBanner(): ReactElement | null {
       />
     );
   }
-  return isQueueStuck || needsNetwork ? (
+  return isSyncFailing || needsNetwork ? (
     <Banner icon={CloudOff} message={t('common.offline')} />
   ) : null;
 }

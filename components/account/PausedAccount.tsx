@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/ui/Button';
+import { SummaryCard } from '@/components/ui/SummaryCard';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useServiceMutation } from '@/lib/hooks/useService';
 import { grantUploadConsent } from '@/lib/services/backup/syncBackup';
 import type { PausedAccountStatus } from '@/types/account';
 
 import { AccountSection } from './AccountSection';
-import { StatusCard } from './StatusCard';
 
 export function PausedAccount({ status }: { status: PausedAccountStatus }): ReactElement {
   const { t } = useLocalizer();
@@ -20,30 +20,30 @@ export function PausedAccount({ status }: { status: PausedAccountStatus }): Reac
   return (
     <ScrollContent>
       {state === 'locked' ? (
-        <StatusCard
+        <SummaryCard
           icon={LockKeyhole}
           tone="warning"
           title={t('account.status.paused')}
-          detail={t('account.locked.body')}
+          body={t('account.locked.body')}
         >
           <Button
             label={t('account.locked.action')}
             onPress={() => router.push({ pathname: '/account/sign-in', params: { email } })}
           />
-        </StatusCard>
+        </SummaryCard>
       ) : (
-        <StatusCard
+        <SummaryCard
           icon={UsersRound}
           tone="warning"
           title={t('account.consent.title')}
-          detail={t('account.consent.body', { email })}
+          body={t('account.consent.body', { email })}
         >
           <Button
             label={t('account.consent.action')}
             isBusy={consent.isPending}
             onPress={consent.mutate}
           />
-        </StatusCard>
+        </SummaryCard>
       )}
       <AccountSection email={email} />
     </ScrollContent>

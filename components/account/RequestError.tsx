@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { getCloudErrorReason } from '@/lib/backup/cloudError';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 import { describeCloudError } from './describeCloudError';
@@ -16,10 +17,9 @@ interface RequestErrorProps {
 export function RequestError({ title, error }: RequestErrorProps): ReactElement | null {
   const { t } = useLocalizer();
   const message = error && describeCloudError(t, getCloudErrorReason(error));
+  useAnnouncement(message);
   useEffect(() => {
-    if (!message) return;
-    Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message) Keyboard.dismiss();
   }, [message]);
   return message ? (
     <Notice icon={CircleAlert} tone="destructive" title={title} message={message} />

@@ -5,14 +5,14 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BackupIllustration } from '@/components/illustrations/BackupIllustration';
 import { Footer } from '@/components/layout/Footer';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/ui/Button';
+import { IconList } from '@/components/ui/IconList';
 import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
-import { BackupIllustration } from './BackupIllustration';
-import { PointList } from './PointList';
 
 export function SignedOutAccount(): ReactElement {
   const { t } = useLocalizer();
@@ -26,8 +26,8 @@ export function SignedOutAccount(): ReactElement {
           </Text>
           <Text className="text-muted-foreground">{t('account.intro.body')}</Text>
         </View>
-        <PointList
-          points={[
+        <IconList
+          items={[
             { icon: CloudUpload, text: t('account.intro.automatic') },
             { icon: LockKeyhole, text: t('account.intro.encrypted') },
             { icon: Smartphone, text: t('account.intro.restore') },

@@ -1,17 +1,14 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { RANGE_ICONS } from '@/components/measures/icons';
 import { Quantity } from '@/components/measures/Quantity';
 import { openRecording } from '@/components/recordings/openRecording';
 import { getThresholdLabel } from '@/components/thresholds/getThresholdLabel';
 import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
-import { mergeClasses } from '@/components/ui/mergeClasses';
+import { DisclosureIndicator } from '@/components/ui/DisclosureIndicator';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { Text } from '@/components/ui/Text';
-import { TONES } from '@/components/ui/tones';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { QtcFormula } from '@/types/analysis';
 import type { AlertListItem, Thresholds } from '@/types/measures';
@@ -21,8 +18,6 @@ export interface AlertSettings {
   qtcFormula: QtcFormula;
 }
 
-const SIDE_ICONS = { above: ArrowUp, below: ArrowDown };
-
 function AlertLine({
   alert,
   thresholds,
@@ -31,14 +26,10 @@ function AlertLine({
   const { t, formatNumber } = useLocalizer();
   const { measure, side, valueMs, read } = alert;
   const { minMs, maxMs } = thresholds[measure];
-  const { backgroundClass, color } = TONES[read ? 'neutral' : 'destructive'];
+
   return (
     <View className="flex-row items-center gap-3">
-      <View
-        className={mergeClasses('size-9 items-center justify-center rounded-full', backgroundClass)}
-      >
-        <Icon icon={SIDE_ICONS[side]} color={color} size={18} />
-      </View>
+      <IconBadge icon={RANGE_ICONS[side]} tone={read ? 'neutral' : 'destructive'} variant="small" />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
         <View className="max-w-full">
           <Text className="font-medium">{getThresholdLabel(t, measure, qtcFormula)}</Text>
@@ -74,7 +65,7 @@ export function AlertCard({
           </Text>
           {isUnread && <Badge tone="accent" label={t('alerts.new')} />}
         </View>
-        <Icon icon={ChevronRight} color="mutedForeground" size={18} isDirectional />
+        <DisclosureIndicator />
       </View>
       {alerts.map((alert) => (
         <AlertLine key={alert.id} alert={alert} {...settings} />

@@ -1,11 +1,10 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
+import { RANGE_ICONS } from '@/components/measures/icons';
 import { Banner } from '@/components/ui/Banner';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { listCautions } from '@/lib/measures/cautions';
@@ -28,7 +27,7 @@ function PWaveRangeBanner(): ReactElement | null {
   if (!side) return null;
   return (
     <Banner
-      icon={side === 'above' ? ArrowUp : ArrowDown}
+      icon={RANGE_ICONS[side]}
       tone="destructive"
       message={t(`detail.cautions.pWave.${side}`, { value: formatNumber(pMs) })}
     />
@@ -53,7 +52,7 @@ export function UrgentCaution(): ReactElement | null {
   return <Banner icon={TriangleAlert} tone="destructive" message={message} />;
 }
 
-/** What the user must know to weigh the saved values, most urgent first. */
+/** The banners that qualify the saved values, most urgent first. */
 export function Cautions(): ReactElement {
   const { t } = useLocalizer();
   const { analysis } = useDetail();

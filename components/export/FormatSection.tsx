@@ -2,10 +2,10 @@ import FileArchive from 'lucide-react-native/icons/file-archive';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Explanation } from '@/components/ui/Explanation';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { MAX_PDF_PAGE_COUNT } from '@/lib/services/export/ecgPdf';
 import { EXPORT_FORMATS } from '@/lib/services/export/types';
@@ -31,9 +31,7 @@ export function FormatSection({
           value={options.format}
           onChange={(format) => onChange({ format })}
         />
-        <Text className="px-1 text-secondary text-muted-foreground">
-          {t(`export.formats.${options.format}.description`)}
-        </Text>
+        <Explanation>{t(`export.formats.${options.format}.description`)}</Explanation>
         {isZip && (
           <Notice
             icon={FileArchive}

@@ -15,7 +15,7 @@ interface PreviewLayoutProps {
 }
 
 /** Text that is taller than this is large text, which needs the card's full width. */
-const MAX_INLINE_TEXT_HEIGHT = 210;
+const MAX_INLINE_TEXT_HEIGHT_PT = 210;
 
 export function PreviewLayout({
   tone,
@@ -38,7 +38,7 @@ export function PreviewLayout({
       <View
         className={isStacked ? 'self-stretch' : 'flex-1'}
         onLayout={({ nativeEvent }) => {
-          if (nativeEvent.layout.height > MAX_INLINE_TEXT_HEIGHT) setIsStacked(true);
+          if (nativeEvent.layout.height > MAX_INLINE_TEXT_HEIGHT_PT) setIsStacked(true);
         }}
       >
         <Text className="mb-1 font-semibold text-title">{title}</Text>

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { SOURCE_ICONS } from '@/components/measures/sourceIcons';
+import { SOURCE_ICONS } from '@/components/measures/icons';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
@@ -42,12 +42,12 @@ function getRowContent(localizer: Localizer, recording: RecordingSummary): RowCo
   };
 }
 
-/** The chosen recording, and a sheet that lists the others, newest first. */
+/** The selected recording, and a sheet that lists the others, newest first. */
 export function RecordingPicker({ recordingId, onChange }: RecordingPickerProps): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const chosen = useRecordingSummaries({ ...NO_FILTERS, recordingId }).data?.at(0);
+  const selected = useRecordingSummaries({ ...NO_FILTERS, recordingId }).data?.at(0);
   const pages = useRecordingPages(NO_FILTERS);
   const title = t('export.picker.title');
 
@@ -59,7 +59,7 @@ export function RecordingPicker({ recordingId, onChange }: RecordingPickerProps)
   return (
     <ListSection>
       <ListRow
-        {...(chosen ? getRowContent(localizer, chosen) : { title })}
+        {...(selected ? getRowContent(localizer, selected) : { title })}
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet title={title} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>

@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 
 import { HealthIllustration } from '@/components/illustrations/HealthIllustration';
 import { Button } from '@/components/ui/Button';
+import { IconList } from '@/components/ui/IconList';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 import { HealthAccessButton } from './HealthAccessButton';
 import { StepLayout } from './StepLayout';
-import { StepPoints } from './StepPoints';
 
 export function HealthAccessStep({ onDone }: { onDone: () => void }): ReactElement {
   const { t } = useLocalizer();
@@ -25,8 +25,9 @@ export function HealthAccessStep({ onDone }: { onDone: () => void }): ReactEleme
         </>
       }
     >
-      <StepPoints
-        points={[
+      <IconList
+        className="bg-background"
+        items={[
           { icon: Eye, text: t('firstRun.health.readOnly') },
           { icon: Smartphone, text: t('firstRun.health.onDevice') },
           { icon: Lock, text: t('firstRun.health.encrypted') },

@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 
 import { AlertIllustration } from '@/components/illustrations/AlertIllustration';
 import { Button } from '@/components/ui/Button';
+import { IconList } from '@/components/ui/IconList';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useServiceMutation } from '@/lib/hooks/useService';
 
 import { StepLayout } from './StepLayout';
-import { StepPoints } from './StepPoints';
 
 export function NotificationsStep({ onDone }: { onDone: () => void }): ReactElement {
   const { t } = useLocalizer();
@@ -33,8 +33,9 @@ export function NotificationsStep({ onDone }: { onDone: () => void }): ReactElem
         </>
       }
     >
-      <StepPoints
-        points={[
+      <IconList
+        className="bg-background"
+        items={[
           { icon: SlidersHorizontal, text: t('firstRun.notifications.ranges') },
           { icon: EyeOff, text: t('firstRun.notifications.private') },
           { icon: RefreshCw, text: t('firstRun.notifications.foreground') },

@@ -1,9 +1,10 @@
 import { range } from 'd3-array';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mergeClasses } from '@/components/ui/mergeClasses';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 interface StepProgressProps {
@@ -20,9 +21,7 @@ export function StepProgress({ stepIndex, stepCount }: StepProgressProps): React
   });
 
   // The steps share one route, so a screen reader does not announce the change by itself.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(label);
-  }, [label]);
+  useAnnouncement(label);
 
   return (
     <View

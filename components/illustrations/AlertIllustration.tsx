@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Trace } from '@/components/charts/Trace';
+import { LogoMark } from '@/components/ui/LogoMark';
 import { buildLinePath } from '@/lib/charts/geometry';
 import { WAVE_SHADING_OPACITY } from '@/lib/theme/colors';
-import { LOGO } from '@/lib/theme/logo';
 import { useThemeColors } from '@/lib/theme/useThemeColors';
 
 import { IllustrationFrame } from './IllustrationFrame';
@@ -21,11 +21,7 @@ function NotificationCard(): ReactElement {
     <G transform="translate(50 20)">
       <Rect y={4} width={240} height={56} rx={18} fill={colors.scrim} fillOpacity={0.07} />
       <Rect width={240} height={56} rx={18} fill={colors.raised} stroke={colors.gridMajor} />
-      <G transform="translate(12 12)">
-        <Rect width={32} height={32} rx={LOGO.cornerRadius} fill={colors.primary} />
-        <Trace path={LOGO.tracePath} color="primaryForeground" />
-        <Trace path={LOGO.spanPath} color="primaryForeground" strokeWidth={1.5} opacity={0.7} />
-      </G>
+      <LogoMark transform="translate(12 12)" />
       <Trace path="M60 21h132" strokeWidth={7} opacity={0.85} />
       <Trace path="M60 36h88" color="mutedForeground" strokeWidth={7} opacity={0.35} />
       <Circle cx={220} cy={21} r={5} fill={colors.destructive} />

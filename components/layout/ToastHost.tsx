@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
 import { hideToast, useToastStore } from '@/lib/stores/toast';
 
+const FADE_DURATION_MS = 180;
 const MESSAGE_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 8000;
 
@@ -30,7 +31,7 @@ export function ToastHost(): ReactElement | null {
       className="absolute inset-x-4"
       style={{ bottom: insets.bottom + BOTTOM_OFFSET_PT, pointerEvents: action ? 'auto' : 'none' }}
     >
-      <Animated.View entering={FadeInDown.duration(180)}>
+      <Animated.View entering={FadeInDown.duration(FADE_DURATION_MS)}>
         <View className="min-h-12 flex-row items-center rounded-xl bg-foreground">
           <Text className="flex-1 px-4 py-3 font-medium text-secondary text-background">
             {message}

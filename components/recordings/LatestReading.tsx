@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { MedianBeatChart } from '@/components/charts/MedianBeatChart';
+import { MeasureCaption } from '@/components/measures/MeasureCaption';
 import { MeasureValue } from '@/components/measures/MeasureValue';
 import { Quantity } from '@/components/measures/Quantity';
 import { Badge } from '@/components/ui/Badge';
-import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useThresholds } from '@/lib/hooks/useSettings';
 import { getMissingValueReason } from '@/lib/measures/labels';
@@ -42,12 +42,7 @@ export function LatestReading({ recording }: { recording: RecordingListItem }): 
     <>
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-3">
         <View className="max-w-full items-start">
-          <Text className="font-semibold text-secondary">
-            {t(MEASURES.QTc.labelKey)}
-            <Text className="text-secondary text-muted-foreground">
-              {` ${t(`measures.formulas.${qtcFormula}`)}`}
-            </Text>
-          </Text>
+          <MeasureCaption measureKey="QTc" qtcFormula={qtcFormula} />
           <Quantity
             value={getMeasureValue(recording, 'QTc')}
             unit={t(MEASURES.QTc.unitKey)}

@@ -1,10 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useReducer } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { SOURCE_ICONS } from '@/components/measures/sourceIcons';
+import { SOURCE_ICONS } from '@/components/measures/icons';
 import { Badge } from '@/components/ui/Badge';
+import { DisclosureIndicator } from '@/components/ui/DisclosureIndicator';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useDependencies } from '@/lib/hooks/useDependencies';
@@ -56,7 +56,7 @@ export function LatestRecordingCard({ recording }: { recording: RecordingListIte
       <View className="flex-row items-center gap-1.5">
         <Icon icon={SOURCE_ICONS[recording.source]} color="mutedForeground" size={14} />
         <Text className="flex-1 text-secondary text-muted-foreground">{title}</Text>
-        <Icon icon={ChevronRight} color="mutedForeground" size={18} isDirectional />
+        <DisclosureIndicator />
       </View>
       {recording.quality === 'unreadable' ? (
         <UnreadableReading recording={recording} />

@@ -23,8 +23,11 @@ interface RecordingListProps {
   emptyState: ReactElement | null;
 }
 
-function isMonthBoundary(recording: RecordingListItem, neighbour?: RecordingListItem): boolean {
-  return !neighbour || !isSameMonth(recording.startedAt, neighbour.startedAt);
+function isMonthBoundary(
+  recording: RecordingListItem,
+  adjacentRecording?: RecordingListItem,
+): boolean {
+  return !adjacentRecording || !isSameMonth(recording.startedAt, adjacentRecording.startedAt);
 }
 
 /** The virtualized list. Pulling it imports new recordings, also while it is empty. */

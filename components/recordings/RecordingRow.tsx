@@ -1,10 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactElement } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
-import { SOURCE_ICONS } from '@/components/measures/sourceIcons';
+import { SOURCE_ICONS } from '@/components/measures/icons';
 import { Badge } from '@/components/ui/Badge';
+import { DisclosureIndicator } from '@/components/ui/DisclosureIndicator';
 import { Icon } from '@/components/ui/Icon';
 import { mergeClasses } from '@/components/ui/mergeClasses';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -22,6 +22,8 @@ import { RowThumbnail } from './RowThumbnail';
 
 /** A narrower window gets a smaller thumbnail and no chevron. */
 const MIN_REGULAR_WIDTH_PT = 375;
+const THUMBNAIL_WIDTH_PT = 48;
+const COMPACT_THUMBNAIL_WIDTH_PT = 32;
 
 interface RecordingRowProps {
   recording: RecordingListItem;
@@ -96,12 +98,15 @@ export const RecordingRow = memo(function RecordingRow({
           isLastOfMonth && 'rounded-b-2xl border-b',
         )}
       >
-        <RowThumbnail recording={recording} width={isCompact ? 32 : 48} />
+        <RowThumbnail
+          recording={recording}
+          width={isCompact ? COMPACT_THUMBNAIL_WIDTH_PT : THUMBNAIL_WIDTH_PT}
+        />
         <View className="flex-1 flex-row flex-wrap items-center gap-1 ps-0.5">
           <RowTitle recording={recording} />
           {recording.quality !== 'unreadable' && <RowReading recording={recording} />}
         </View>
-        {!isCompact && <Icon icon={ChevronRight} color="mutedForeground" size={18} isDirectional />}
+        {!isCompact && <DisclosureIndicator />}
       </Pressable>
     </>
   );

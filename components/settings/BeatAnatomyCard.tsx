@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { IntervalsIllustration } from '@/components/illustrations/IntervalsIllustration';
 import { Card } from '@/components/ui/Card';
 import { mergeClasses } from '@/components/ui/mergeClasses';
 import { MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { MEASURES } from '@/lib/measures/measures';
 
-import { IntervalsIllustration } from './IntervalsIllustration';
 
 const TERM_WIDTH_PT = 44;
 

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { EcgIllustration } from '@/components/illustrations/EcgIllustration';
 import { CardList } from '@/components/layout/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Explanation } from '@/components/ui/Explanation';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useServiceMutation } from '@/lib/hooks/useService';
 import { PURGE_DELAY_MS, undeleteRecording } from '@/lib/services/deletion';
@@ -12,7 +13,6 @@ import { showToast } from '@/lib/stores/toast';
 import type { DeletedRecordingSummary } from '@/types/recording';
 
 import { DeletedRecordingCard } from './DeletedRecordingCard';
-import { Explanation } from './Explanation';
 
 export function DeletedRecordingList({
   recordings,

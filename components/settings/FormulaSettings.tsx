@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ScrollContent } from '@/components/layout/ScrollContent';
+import { Explanation } from '@/components/ui/Explanation';
 import { ListSection } from '@/components/ui/ListSection';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
@@ -8,7 +9,6 @@ import { useServiceMutation } from '@/lib/hooks/useService';
 import { updateProfile } from '@/lib/services/profile';
 import type { QtcFormula } from '@/types/analysis';
 
-import { Explanation } from './Explanation';
 import { FormulaExample } from './FormulaExample';
 
 const FORMULAS: readonly QtcFormula[] = ['fridericia', 'bazett'];

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 
 import { HealthIllustration } from '@/components/illustrations/HealthIllustration';
 import { ScrollContent } from '@/components/layout/ScrollContent';
-import { SOURCE_ICONS } from '@/components/measures/sourceIcons';
+import { SOURCE_ICONS } from '@/components/measures/icons';
 import { ImportFailureNotice } from '@/components/recordings/ImportFailureNotice';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { SummaryCard } from '@/components/ui/SummaryCard';
 import { Text } from '@/components/ui/Text';
 import { useConnectHealthStore } from '@/lib/hooks/useConnectHealthStore';
 import { useDependencies } from '@/lib/hooks/useDependencies';
@@ -18,7 +19,6 @@ import { disconnectHealthStore, type HealthStatus } from '@/lib/services/healthA
 
 import { HealthAccessSteps } from './HealthAccessSteps';
 import { describeLastCheck, getHealthState } from './healthState';
-import { SummaryCard } from './SummaryCard';
 
 function CheckNowAction({ lastSyncAt }: Pick<HealthStatus, 'lastSyncAt'>): ReactElement {
   const localizer = useLocalizer();

@@ -7,6 +7,7 @@ import { Keyboard } from 'react-native';
 import { Footer } from '@/components/layout/Footer';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/ui/Button';
+import { Explanation } from '@/components/ui/Explanation';
 import { Notice } from '@/components/ui/Notice';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
@@ -17,7 +18,6 @@ import { showToast } from '@/lib/stores/toast';
 import type { PersonalDetails } from '@/types/profile';
 
 import { BirthDateField } from './BirthDateField';
-import { Explanation } from './Explanation';
 import { NameField } from './NameField';
 import { SexField } from './SexField';
 

@@ -5,8 +5,8 @@ import { Keyboard } from 'react-native';
 
 import { Footer } from '@/components/layout/Footer';
 import { ScrollContent } from '@/components/layout/ScrollContent';
-import { Explanation } from '@/components/settings/Explanation';
 import { Button } from '@/components/ui/Button';
+import { Explanation } from '@/components/ui/Explanation';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useServiceMutation } from '@/lib/hooks/useService';

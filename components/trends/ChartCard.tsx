@@ -15,7 +15,7 @@ import { NotMeasured } from './NotMeasured';
 import { PeriodSummary } from './PeriodSummary';
 import { SelectedNote } from './SelectedNote';
 import { SelectedReading } from './SelectedReading';
-import { CHART_HEIGHT, TrendChart } from './TrendChart';
+import { CHART_HEIGHT_PT, TrendChart } from './TrendChart';
 
 interface ChartCardProps {
   trend: Trend;
@@ -56,7 +56,7 @@ export function ChartCard({ trend: periodTrend, measureKey }: ChartCardProps): R
           </View>
         )}
       </View>
-      <ChartFrame height={CHART_HEIGHT} className="mx-4 mb-2">
+      <ChartFrame height={CHART_HEIGHT_PT} className="mx-4 mb-2">
         {(width) => (
           <TrendChart
             trend={trend}

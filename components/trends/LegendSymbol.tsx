@@ -23,19 +23,19 @@ export const LEGEND_ENTRIES = [
 
 export type LegendEntry = (typeof LEGEND_ENTRIES)[number];
 
-const SIZE = 16;
-const CENTER = { x: SIZE / 2, y: SIZE / 2 };
-const POINT_RADIUS = 3.5;
+const SIZE_PT = 16;
+const CENTER = { x: SIZE_PT / 2, y: SIZE_PT / 2 };
+const POINT_RADIUS_PT = 3.5;
 
 function SymbolShape({ entry }: { entry: LegendEntry }): ReactElement {
   const colors = useThemeColors();
   const { formatNumber } = useLocalizer();
-  const dotPath = buildSymbolPath('reading', CENTER, POINT_RADIUS);
+  const dotPath = buildSymbolPath('reading', CENTER, POINT_RADIUS_PT);
   switch (entry) {
     case 'band':
       return (
         <>
-          <Rect y={3} width={SIZE} height={11} fill={colors.accentTint} />
+          <Rect y={3} width={SIZE_PT} height={11} fill={colors.accentTint} />
           <Path d="M0,3h16" stroke={colors.accent} strokeDasharray="4 2" />
         </>
       );
@@ -58,7 +58,7 @@ function SymbolShape({ entry }: { entry: LegendEntry }): ReactElement {
           {entry === 'edited' && <PointSymbols kind="reading" path={dotPath} colors={colors} />}
           <PointSymbols
             kind={entry}
-            path={buildSymbolPath(entry, CENTER, POINT_RADIUS)}
+            path={buildSymbolPath(entry, CENTER, POINT_RADIUS_PT)}
             colors={colors}
           />
         </>
@@ -69,7 +69,7 @@ function SymbolShape({ entry }: { entry: LegendEntry }): ReactElement {
 export function LegendSymbol({ entry }: { entry: LegendEntry }): ReactElement {
   return (
     <View aria-hidden>
-      <Svg width={SIZE} height={SIZE}>
+      <Svg width={SIZE_PT} height={SIZE_PT}>
         <SymbolShape entry={entry} />
       </Svg>
     </View>

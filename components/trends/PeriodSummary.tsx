@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MeasureCaption } from '@/components/measures/MeasureCaption';
 import { Quantity } from '@/components/measures/Quantity';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +11,6 @@ import { MEASURES } from '@/lib/measures/measures';
 import { RANGE_ARROWS } from '@/lib/measures/thresholds';
 
 import { listRangeCounts } from './descriptions';
-import { MeasureCaption } from './MeasureCaption';
 import { getHeadline, type MeasureTrend } from './measureTrend';
 
 export const PeriodSummary = memo(function PeriodSummary({
@@ -23,7 +23,11 @@ export const PeriodSummary = memo(function PeriodSummary({
   const { statistic, value } = getHeadline(trend);
   return (
     <View accessible>
-      <MeasureCaption trend={trend} remarks={[t(`trends.statistics.${statistic}`)]} />
+      <MeasureCaption
+        measureKey={trend.measureKey}
+        qtcFormula={trend.qtcFormula}
+        remarks={[t(`trends.statistics.${statistic}`)]}
+      />
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Quantity size="hero" value={value} unit={t(MEASURES[trend.measureKey].unitKey)} />
         <View className="max-w-full items-end gap-1">

@@ -6,7 +6,9 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { MeasureCaption } from '@/components/measures/MeasureCaption';
 import { Quantity } from '@/components/measures/Quantity';
+import { openRecording } from '@/components/recordings/openRecording';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -19,8 +21,8 @@ import { setRecordingFilters } from '@/lib/stores/recordingFilters';
 import { NO_FILTERS } from '@/lib/trends/periods';
 
 import { describePoint, formatPointTime, listPointRemarks } from './descriptions';
-import { MeasureCaption } from './MeasureCaption';
 import type { MeasureTrend } from './measureTrend';
+
 
 interface SelectedReadingProps {
   trend: MeasureTrend;
@@ -31,7 +33,7 @@ interface SelectedReadingProps {
 /** A daily median has several recordings, so it opens the list of its day. */
 function openPoint({ reading, timestamp }: TrendPoint): void {
   if (reading) {
-    router.push(`/recording/${reading.recording.id}`);
+    openRecording(reading.recording.id);
     return;
   }
   const dates = { from: startOfDay(timestamp).getTime(), to: endOfDay(timestamp).getTime() };
@@ -43,7 +45,7 @@ export function SelectedReading({ trend, point, onClose }: SelectedReadingProps)
   const localizer = useLocalizer();
   const { t } = localizer;
   const side = point.reading?.rangeSide ?? null;
-  // The panel never shrinks, so text that wraps for some readings cannot shake the chart.
+  // The panel never shrinks, so text that wraps for some readings cannot move the chart.
   const [minHeight, setMinHeight] = useState(0);
   return (
     <View
@@ -58,7 +60,11 @@ export function SelectedReading({ trend, point, onClose }: SelectedReadingProps)
         className="grow rounded-[10px] bg-background p-2.5 active:bg-muted"
       >
         <View className="pe-8">
-          <MeasureCaption trend={trend} remarks={listPointRemarks(localizer, point)} />
+          <MeasureCaption
+            measureKey={trend.measureKey}
+            qtcFormula={trend.qtcFormula}
+            remarks={listPointRemarks(localizer, point)}
+          />
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Quantity

@@ -12,15 +12,20 @@ interface SparklineProps {
   width: number;
 }
 
-const HEIGHT = 32;
+const HEIGHT_PT = 32;
 /** Keeps the round ends of the line inside the drawing. */
-const INSET = 3;
+const INSET_PT = 3;
 
 export function Sparkline({ readings, timeRange, width }: SparklineProps): ReactElement {
-  const frame = { x: INSET, y: INSET, width: width - 2 * INSET, height: HEIGHT - 2 * INSET };
+  const frame = {
+    x: INSET_PT,
+    y: INSET_PT,
+    width: width - 2 * INSET_PT,
+    height: HEIGHT_PT - 2 * INSET_PT,
+  };
   const { linePath, endPath } = buildSparklinePaths(readings, timeRange, frame);
   return (
-    <Svg width={width} height={HEIGHT}>
+    <Svg width={width} height={HEIGHT_PT}>
       <Trace path={linePath} color="accent" strokeWidth={1.5} />
       <Trace path={endPath} color="accent" strokeWidth={5} />
     </Svg>

@@ -11,15 +11,15 @@ import { layoutTrendChart, type TrendChartLayout } from '@/lib/charts/trendChart
 import type { TrendPoint } from '@/lib/charts/trendPoints';
 
 import type { MeasureTrend } from './measureTrend';
-import { NOTE_PILL_SIZE } from './NotePill';
+import { NOTE_PILL_SIZE_PT } from './NotePill';
 import { ScrubCursor } from './ScrubCursor';
 import { TrendDrawing } from './TrendDrawing';
 import { useScrubGesture } from './useScrubGesture';
 
-export const CHART_HEIGHT = 204;
+export const CHART_HEIGHT_PT = 204;
 
-const VALUE_LABEL_WIDTH = 30;
-const TIME_LABEL_HEIGHT = 20;
+const VALUE_LABEL_WIDTH_PT = 30;
+const TIME_LABEL_HEIGHT_PT = 20;
 const NO_SELECTION = -1;
 
 interface TrendChartProps {
@@ -42,9 +42,9 @@ interface ChartGeometry {
 }
 
 function layoutChart(trend: MeasureTrend, width: number): ChartGeometry {
-  const top = trend.notes.length > 0 ? NOTE_PILL_SIZE : 0;
-  const height = CHART_HEIGHT - top - TIME_LABEL_HEIGHT;
-  const plot = { x: 0, y: top, width: width - VALUE_LABEL_WIDTH, height };
+  const top = trend.notes.length > 0 ? NOTE_PILL_SIZE_PT : 0;
+  const height = CHART_HEIGHT_PT - top - TIME_LABEL_HEIGHT_PT;
+  const plot = { x: 0, y: top, width: width - VALUE_LABEL_WIDTH_PT, height };
   const layout = layoutTrendChart({ ...trend, plot });
   const points = sort(layout.points, ({ timestamp }) => timestamp);
   return { plot, layout, points, positions: points.map(({ x, y }) => ({ x, y })) };
@@ -91,7 +91,7 @@ export function TrendChart({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View {...createAdjustableProps(summary, selectionText ?? undefined, stepSelection)}>
-        <TrendDrawing layout={layout} plot={plot} width={width} height={CHART_HEIGHT} />
+        <TrendDrawing layout={layout} plot={plot} width={width} height={CHART_HEIGHT_PT} />
         <ScrubCursor plot={plot} positions={positions} selectedIndex={selectedIndex} />
       </View>
     </GestureDetector>

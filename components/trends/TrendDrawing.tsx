@@ -19,8 +19,8 @@ interface TrendDrawingProps {
   height: number;
 }
 
-const LABEL_BASELINE_OFFSET = 4;
-const TIME_LABEL_WIDTH = 100;
+const LABEL_BASELINE_OFFSET_PT = 4;
+const TIME_LABEL_WIDTH_PT = 100;
 
 /** Memoized, so that scrubbing does not draw the chart again. */
 export const TrendDrawing = memo(function TrendDrawing({
@@ -39,7 +39,7 @@ export const TrendDrawing = memo(function TrendDrawing({
           <ChartText
             key={value}
             x={width}
-            y={y + LABEL_BASELINE_OFFSET}
+            y={y + LABEL_BASELINE_OFFSET_PT}
             textAnchor="end"
             color={isLimit ? 'accent' : 'mutedForeground'}
             weight={isLimit ? 'semibold' : 'normal'}
@@ -60,7 +60,7 @@ export const TrendDrawing = memo(function TrendDrawing({
         <ChartLabel
           key={timestamp}
           className="bottom-0 text-center"
-          style={{ left: x - TIME_LABEL_WIDTH / 2, width: TIME_LABEL_WIDTH }}
+          style={{ left: x - TIME_LABEL_WIDTH_PT / 2, width: TIME_LABEL_WIDTH_PT }}
         >
           {formatDate(timestamp, dateStyle)}
         </ChartLabel>

@@ -33,11 +33,11 @@ export function TrendsContent(): ReactElement {
   const { t } = useLocalizer();
   const [period, setPeriod] = useState<Period>('30d');
   const [measureKey, setMeasureKey] = useState<MeasureKey>('QTc');
-  const scrollView = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const query = useTrend(period);
   const selectMeasure = useCallback((key: MeasureKey) => {
     setMeasureKey(key);
-    scrollView.current?.scrollTo({ y: 0 });
+    scrollRef.current?.scrollTo({ y: 0 });
   }, []);
 
   if (!query.isSuccess) return <QueryFallback queries={[query]} skeleton={SKELETON} />;
@@ -46,7 +46,7 @@ export function TrendsContent(): ReactElement {
   const recordingCount = trend.recordings.length;
   return (
     <>
-      <ScrollContent ref={scrollView} isAboveFooter>
+      <ScrollContent ref={scrollRef} isAboveFooter>
         <SegmentedControl
           label={t('trends.period')}
           options={PERIODS.map((value) => ({ value, label: t(`filters.periods.${value}`) }))}

@@ -2,10 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from './Icon';
-import { mergeClasses } from './mergeClasses';
+import { IconBadge } from './IconBadge';
 import { Text } from './Text';
-import { type Tone, TONES } from './tones';
+import type { Tone } from './tones';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -23,23 +22,14 @@ export function EmptyState({
   icon,
   title,
   body,
-  tone = 'accent',
+  tone,
   illustration,
   children,
 }: EmptyStateProps): ReactElement {
-  const { backgroundClass, color } = TONES[tone];
   return (
     <View className="grow items-center justify-center px-3 py-6">
       {illustration}
-      <View
-        className={mergeClasses(
-          'size-16 items-center justify-center rounded-full',
-          backgroundClass,
-          illustration && '-mt-7 size-14 border-4 border-background',
-        )}
-      >
-        <Icon icon={icon} color={color} size={illustration ? 21 : 28} />
-      </View>
+      <IconBadge icon={icon} tone={tone} variant={illustration ? 'overlapping' : 'large'} />
       <Text role="heading" className="mt-3 max-w-[300px] text-center font-bold text-headline">
         {title}
       </Text>

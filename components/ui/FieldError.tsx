@@ -1,14 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function FieldError({ message }: { message: string }): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return (
     <View accessible role="alert" className="flex-row gap-1.5">
       <View className="pt-0.5">

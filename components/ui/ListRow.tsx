@@ -1,7 +1,6 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
-import { Icon } from './Icon';
+import { DisclosureIndicator } from './DisclosureIndicator';
 import { OptionalPressable } from './OptionalPressable';
 import { ROW_CLASSES, RowContent, type RowContentProps } from './RowContent';
 import { Text } from './Text';
@@ -33,9 +32,7 @@ export function ListRow({
           value
         )}
       </RowContent>
-      {onPress && hasChevron && (
-        <Icon icon={ChevronRight} color="mutedForeground" size={18} isDirectional />
-      )}
+      {onPress && hasChevron && <DisclosureIndicator />}
     </OptionalPressable>
   );
 }

@@ -2,10 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from './Icon';
+import { IconBadge } from './IconBadge';
 import { mergeClasses } from './mergeClasses';
 import { Text } from './Text';
-import { TONES } from './tones';
 
 export const ROW_CLASSES =
   'min-h-[52px] flex-row items-center gap-3 border-t border-border px-3.5 py-2';
@@ -25,15 +24,10 @@ export function RowContent({
   isDestructive,
   children,
 }: RowContentProps & { children?: ReactNode }): ReactElement {
-  const { backgroundClass, color } = TONES[isDestructive ? 'destructive' : 'accent'];
   return (
     <>
       {icon && (
-        <View
-          className={mergeClasses('size-8 items-center justify-center rounded-lg', backgroundClass)}
-        >
-          <Icon icon={icon} color={color} size={17} />
-        </View>
+        <IconBadge icon={icon} tone={isDestructive ? 'destructive' : 'accent'} variant="square" />
       )}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
         <View className="max-w-full">

@@ -5,13 +5,7 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { mergeClasses } from './mergeClasses';
 import { Text } from './Text';
 
-export function SectionHeading({
-  title,
-  className,
-}: {
-  title: string;
-  className?: string;
-}): ReactElement {
+export function SectionHeading({ title }: { title: string }): ReactElement {
   const { language, isRtl } = useLocalizer();
   // Letter spacing would break the joins of Arabic script.
   const spacingClass = !isRtl && 'tracking-[0.5px]';
@@ -21,7 +15,6 @@ export function SectionHeading({
       className={mergeClasses(
         'px-1 pb-2 pt-1 font-semibold text-caption text-muted-foreground',
         spacingClass,
-        className,
       )}
     >
       {title.toLocaleUpperCase(language)}

@@ -19,6 +19,8 @@ interface SheetProps {
   children: ReactNode;
 }
 
+const SLIDE_DURATION_MS = 240;
+const MIN_BOTTOM_PADDING_PT = 12;
 const PANEL_STYLE: ViewStyle = { maxHeight: '88%' };
 
 export function Sheet({ title, isOpen, onClose, footer, children }: SheetProps): ReactElement {
@@ -35,11 +37,11 @@ export function Sheet({ title, isOpen, onClose, footer, children }: SheetProps):
     >
       <LanguageDirection className="flex-1 justify-end">
         <Pressable aria-hidden onPress={onClose} className="absolute inset-0 bg-scrim/50" />
-        <Animated.View entering={SlideInDown.duration(240)} style={PANEL_STYLE}>
+        <Animated.View entering={SlideInDown.duration(SLIDE_DURATION_MS)} style={PANEL_STYLE}>
           <View
             onAccessibilityEscape={onClose}
             className="shrink rounded-t-3xl border border-b-0 border-border bg-background"
-            style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+            style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING_PT) }}
           >
             <View className="flex-row items-center pe-2 ps-5 pt-2.5">
               <Text role="heading" className="flex-1 font-semibold text-title">

@@ -9,11 +9,16 @@ import Animated, {
 
 import { mergeClasses } from './mergeClasses';
 
+const MIN_OPACITY = 0.5;
+const FADE_DURATION_MS = 800;
+const INFINITE_REPEAT_COUNT = -1;
+
 /** A pulsing placeholder. Reanimated skips the animation when the user reduces motion. */
 export function Skeleton({ className }: { className: string }): ReactElement {
   const opacity = useSharedValue(1);
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
+    const fadeAnimation = withTiming(MIN_OPACITY, { duration: FADE_DURATION_MS });
+    opacity.set(withRepeat(fadeAnimation, INFINITE_REPEAT_COUNT, true));
   }, [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (

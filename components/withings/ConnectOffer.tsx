@@ -1,11 +1,13 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Server from 'lucide-react-native/icons/server';
 import type { ReactElement, ReactNode } from 'react';
 
 import { StepLayout } from '@/components/firstRun/StepLayout';
 import { WithingsIllustration } from '@/components/illustrations/WithingsIllustration';
+import { IconList } from '@/components/ui/IconList';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 import { ConnectButton } from './ConnectButton';
-import { PrivacyPoints } from './PrivacyPoints';
 
 interface ConnectOfferProps {
   isExpired?: boolean;
@@ -34,7 +36,15 @@ export function ConnectOffer({
         </>
       }
     >
-      {!isExpired && <PrivacyPoints />}
+      {!isExpired && (
+        <IconList
+          className="bg-background"
+          items={[
+            { icon: Server, text: t('withings.privacy.server') },
+            { icon: KeyRound, text: t('withings.privacy.signIn') },
+          ]}
+        />
+      )}
     </StepLayout>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { SOURCE_ICONS } from '@/components/measures/sourceIcons';
+import { SOURCE_ICONS } from '@/components/measures/icons';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';

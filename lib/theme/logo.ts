@@ -1,5 +1,6 @@
 /** The Beatspan mark, in a 32 × 32 view box. */
 export const LOGO = {
+  size: 32,
   viewBox: '0 0 32 32',
   cornerRadius: 8,
   tracePath: 'M5 17h5l2.6-10 3.2 13 1.7-3h1.5q2.5-5.5 5 0h3',

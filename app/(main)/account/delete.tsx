@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { DeleteCloudDataScreen } from '@/components/account/DeleteCloudDataScreen';
-
-export default function DeleteCloudDataRoute(): ReactElement {
-  return <DeleteCloudDataScreen />;
-}
+export { DeleteCloudDataScreen as default } from '@/components/account/DeleteCloudDataScreen';

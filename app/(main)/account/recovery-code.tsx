@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { RecoveryCodeScreen } from '@/components/account/RecoveryCodeScreen';
-
-export default function RecoveryCodeRoute(): ReactElement {
-  return <RecoveryCodeScreen />;
-}
+export { RecoveryCodeScreen as default } from '@/components/account/RecoveryCodeScreen';

@@ -10,10 +10,10 @@ import type { ReactElement } from 'react';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
-import { SOURCE_ICONS } from '@/components/measures/sourceIcons';
-import { SummaryCard } from '@/components/settings/SummaryCard';
+import { SOURCE_ICONS } from '@/components/measures/icons';
 import { TopicRow } from '@/components/settings/TopicRow';
 import { ListSection } from '@/components/ui/ListSection';
+import { SummaryCard } from '@/components/ui/SummaryCard';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 const SECTIONS = [

@@ -5,7 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 import { WithingsSettings } from '@/components/withings/WithingsSettings';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
-export default function WithingsScreen(): ReactElement {
+export default function WithingsRoute(): ReactElement {
   const { t } = useLocalizer();
   return (
     <Screen>

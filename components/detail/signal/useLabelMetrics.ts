@@ -11,6 +11,7 @@ export const MAX_LABEL_FONT_SCALE = 1.4;
 export const LANES_PADDING_PT = 8;
 
 const LANE_HEIGHT_PT = 22;
+const WIDEST_VALUE_MS = 888;
 
 export interface LabelMetrics {
   fontSize: number;
@@ -26,7 +27,7 @@ export function useLabelMetrics(): LabelMetrics {
   const scale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_FONT_SCALE);
   return useMemo(() => {
     const font = { fontSizePt: TEXT_SIZES.caption.fontSize * scale };
-    const widestValue = { value: formatNumber(888) };
+    const widestValue = { value: formatNumber(WIDEST_VALUE_MS) };
     return {
       fontSize: font.fontSizePt,
       laneHeight: Math.round(LANE_HEIGHT_PT * scale),

@@ -4,6 +4,7 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { ChartLabel } from '@/components/charts/ChartLabel';
 import { LeftToRight } from '@/components/ui/Direction';
+import { LogoMark } from '@/components/ui/LogoMark';
 import { layoutBeatThumbnail } from '@/lib/charts/beatThumbnail';
 import { buildEcgGridPaths } from '@/lib/charts/ecgGrid';
 import type { Rectangle } from '@/lib/charts/geometry';
@@ -17,7 +18,10 @@ export const SHORT_EDGE = 300;
 const LONG_EDGE = 425;
 export const MARGIN = 22;
 
+const PORTRAIT = { width: SHORT_EDGE, height: LONG_EDGE, scale: 0.32 };
+const LANDSCAPE = { width: LONG_EDGE, height: SHORT_EDGE, scale: 0.28 };
 const NARROW_WINDOW_WIDTH_PT = 360;
+const NARROW_WINDOW_SCALE = 0.7;
 const GRID_UNITS_PER_MM = 2;
 const SHADOW: ViewStyle = { borderRadius: 3, boxShadow: `0 3px 10px ${LIGHT_COLORS.scrim}26` };
 
@@ -28,9 +32,9 @@ interface PageProps {
 }
 
 export function Page({ isLandscape = false, title, children }: PageProps): ReactElement {
-  const [width, height] = isLandscape ? [LONG_EDGE, SHORT_EDGE] : [SHORT_EDGE, LONG_EDGE];
+  const { width, height, scale } = isLandscape ? LANDSCAPE : PORTRAIT;
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH_PT;
-  const pointsPerUnit = (isLandscape ? 0.28 : 0.32) * (isNarrow ? 0.7 : 1);
+  const pointsPerUnit = isNarrow ? scale * NARROW_WINDOW_SCALE : scale;
   return (
     <LeftToRight aria-hidden style={SHADOW}>
       <Svg
@@ -40,10 +44,7 @@ export function Page({ isLandscape = false, title, children }: PageProps): React
         fill="none"
       >
         <Rect width={width} height={height} rx={10} fill={LIGHT_COLORS.card} />
-        <G transform={`translate(${width - MARGIN - 16} 20) scale(0.5)`}>
-          <Rect width={32} height={32} rx={LOGO.cornerRadius} fill={LIGHT_COLORS.primary} />
-          <Path d={LOGO.tracePath} stroke={LIGHT_COLORS.primaryForeground} strokeWidth={3} />
-        </G>
+        <LogoMark transform={`translate(${width - MARGIN - LOGO.size / 2} 20) scale(0.5)`} />
         {children}
       </Svg>
       {title && (

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Card } from './Card';
+import { EmptyState } from './EmptyState';
 
-/** The card that leads a settings screen with its state or its main point. */
+/** The first card of a screen: its status or summary, above the main action. */
 export function SummaryCard(props: ComponentProps<typeof EmptyState>): ReactElement {
   return (
     <Card className="px-1 py-0">

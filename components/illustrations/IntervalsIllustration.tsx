@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { ChartText } from '@/components/charts/ChartText';
 import { Trace } from '@/components/charts/Trace';
 import { WAVE_COLORS, WaveShading } from '@/components/charts/WaveShading';
-import { BEAT_PATH } from '@/components/illustrations/EcgIllustration';
-import { IllustrationFrame } from '@/components/illustrations/IllustrationFrame';
-import { WAVE_SPANS } from '@/components/illustrations/WavesIllustration';
 import type { ColorToken } from '@/lib/theme/colors';
+
+import { BEAT_PATH } from './EcgIllustration';
+import { IllustrationFrame } from './IllustrationFrame';
+import { WAVE_SPANS } from './WavesIllustration';
 
 const [P_SPAN, QRS_SPAN, T_SPAN] = WAVE_SPANS;
 

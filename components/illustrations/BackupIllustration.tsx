@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Trace } from '@/components/charts/Trace';
-import { IllustrationFrame } from '@/components/illustrations/IllustrationFrame';
-import { SmallBeat } from '@/components/illustrations/SmallBeat';
 import { DARK_COLORS } from '@/lib/theme/colors';
 import { useThemeColors } from '@/lib/theme/useThemeColors';
+
+import { IllustrationFrame } from './IllustrationFrame';
+import { SmallBeat } from './SmallBeat';
 
 const CLOUD_PATH = 'M136 140a25 25 0 0 1-4-49.7 37 37 0 0 1 71-7.2A28.5 28.5 0 0 1 203 140z';
 const PHONE_OFFSETS = [18, 262];
