@@ -1,3 +1,5 @@
+export type Wave = 'P' | 'QRS' | 'T';
+
 export type ThresholdMeasure = 'P' | 'QRS' | 'QT' | 'QTc';
 
 export type MeasureKey = ThresholdMeasure | 'HR' | 'PR' | 'T' | 'SDNN' | 'RMSSD';

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { Rect } from 'react-native-svg';
 
-import type { Wave, WaveSpan } from '@/lib/charts/medianBeat';
+import type { WaveSpan } from '@/lib/charts/medianBeat';
 import { type ColorToken, WAVE_SHADING_OPACITY } from '@/lib/theme/colors';
 import { useThemeColors } from '@/lib/theme/useThemeColors';
+import type { Wave } from '@/types/measures';
 
 export const WAVE_COLORS: Record<Wave, { text: ColorToken; shading: ColorToken }> = {
   P: { text: 'pWave', shading: 'pWave' },

@@ -9,7 +9,7 @@ import { ListSection } from '@/components/ui/ListSection';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { PERIODS, resolveTimeRange } from '@/lib/trends/periods';
+import { getDayRange, moveRangeBound, PERIODS, resolveTimeRange } from '@/lib/trends/periods';
 import type { Period, TimeRange } from '@/types/recording';
 
 type RangeBound = keyof TimeRange;
@@ -21,15 +21,6 @@ interface DateFilterProps {
   onChange: (dates: Period | TimeRange) => void;
 }
 
-/** Moves `bound` to the day of `date`. The other bound follows if the range would be reversed. */
-function moveRangeBound({ from, to }: TimeRange, bound: RangeBound, date: Date): TimeRange {
-  const dayStart = startOfDay(date).getTime();
-  const dayEnd = endOfDay(date).getTime();
-  return bound === 'from'
-    ? { from: dayStart, to: Math.max(to, dayEnd) }
-    : { from: Math.min(from, dayStart), to: dayEnd };
-}
-
 /** Selects a period that ends today, or a custom range of whole days. */
 export function DateFilter({ dates, onChange }: DateFilterProps): ReactElement {
   const { t } = useLocalizer();
@@ -38,7 +29,7 @@ export function DateFilter({ dates, onChange }: DateFilterProps): ReactElement {
   const isCustom = typeof dates === 'object';
 
   function selectOption(option: Period | 'custom'): void {
-    const currentMonth = { from: startOfMonth(now).getTime(), to: endOfDay(now).getTime() };
+    const currentMonth = getDayRange(startOfMonth(now), now);
     setOpenBound(null);
     onChange(option === 'custom' ? (resolveTimeRange(dates, now) ?? currentMonth) : option);
   }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { useConnectHealthStore } from '@/lib/hooks/useConnectHealthStore';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useConnectHealthStore } from '@/lib/hooks/useSources';
 
 export function HealthAccessButton({ onAnswered }: { onAnswered: () => void }): ReactElement {
   const { t } = useLocalizer();

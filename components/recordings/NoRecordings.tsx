@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useIsImporting, useStartImport } from '@/lib/hooks/useImport';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useSourceStatus } from '@/lib/hooks/useSourceStatus';
+import { useSourceStatus } from '@/lib/hooks/useSources';
 import type { SourceStatus } from '@/lib/services/sourceStatus';
 
 function ConnectWithingsButton({ variant }: { variant: 'primary' | 'outline' }): ReactElement {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useSourceStatus } from '@/lib/hooks/useSourceStatus';
+import { useSourceStatus } from '@/lib/hooks/useSources';
 
 /** A history that was restored on a new phone would otherwise stop growing without a reason. */
 export function NoSourceBanner(): ReactElement | null {

@@ -6,13 +6,10 @@ import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { getMissingValueReason } from '@/lib/measures/labels';
 import { getMeasureValue, MEASURES } from '@/lib/measures/measures';
-import { getRangeSide, THRESHOLD_MEASURES } from '@/lib/measures/thresholds';
-import type { RangeSide } from '@/types/measures';
+import { getRangeSide, RANGE_SIDES, THRESHOLD_MEASURES } from '@/lib/measures/thresholds';
 import type { RecordingSummary } from '@/types/recording';
 
 import { RangeBadge } from './RangeBadge';
-
-const RANGE_SIDES: RangeSide[] = ['above', 'below'];
 
 /** The end of a list row: the QTc or why it is missing, and the out-of-range measures. */
 export function RowReading({ recording }: { recording: RecordingSummary }): ReactElement {

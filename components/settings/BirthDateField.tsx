@@ -1,6 +1,5 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -9,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { parseCalendarDate } from '@/lib/i18n/parseCalendarDate';
 
 const INITIAL_DATE = '1980-01-01';
 const EARLIEST_DATE = '1900-01-01';
@@ -17,11 +17,6 @@ interface BirthDateFieldProps {
   /** Calendar date as `yyyy-MM-dd`. */
   value: string | null;
   onChange: (value: string | null) => void;
-}
-
-/** Returns local noon, which no clock change or historical UTC offset moves to another day. */
-function parseCalendarDate(calendarDate: string): Date {
-  return parseISO(`${calendarDate}T12:00`);
 }
 
 export function BirthDateField({ value, onChange }: BirthDateFieldProps): ReactElement {

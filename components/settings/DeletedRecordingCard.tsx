@@ -1,4 +1,3 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { PURGE_DELAY_MS } from '@/lib/services/deletion';
+import { countDaysUntilPurge } from '@/lib/services/deletion';
 import type { DeletedRecordingSummary } from '@/types/recording';
 
 const WARNING_DAY_COUNT = 3;
@@ -19,18 +18,13 @@ interface DeletedRecordingCardProps {
   onRestore: () => void;
 }
 
-/** Returns at least 1, because an overdue recording can be restored until the next launch. */
-function countDaysLeft(deletedAt: number, now: number): number {
-  return Math.max(1, Math.ceil((deletedAt + PURGE_DELAY_MS - now) / millisecondsInDay));
-}
-
 export function DeletedRecordingCard({
   recording,
   onRestore,
 }: DeletedRecordingCardProps): ReactElement {
   const { t, formatDate, formatNumber } = useLocalizer();
   const { getNow } = useDependencies();
-  const dayCount = countDaysLeft(recording.deletedAt, getNow());
+  const dayCount = countDaysUntilPurge(recording.deletedAt, getNow());
   return (
     <Card className="gap-2.5 p-3.5">
       <View accessible className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
-import { useDeletedRecordings } from '@/lib/hooks/useDeletedRecordings';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useDeletedRecordings } from '@/lib/hooks/useRecordings';
 import { findLanguage } from '@/lib/i18n/languages';
 
 export function GeneralSection(): ReactElement {

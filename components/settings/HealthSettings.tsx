@@ -10,11 +10,11 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { SummaryCard } from '@/components/ui/SummaryCard';
 import { Text } from '@/components/ui/Text';
-import { useConnectHealthStore } from '@/lib/hooks/useConnectHealthStore';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useIsImporting, useStartImport } from '@/lib/hooks/useImport';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useServiceMutation } from '@/lib/hooks/useService';
+import { useConnectHealthStore } from '@/lib/hooks/useSources';
 import { disconnectHealthStore, type HealthStatus } from '@/lib/services/healthAccess';
 
 import { HealthAccessSteps } from './HealthAccessSteps';

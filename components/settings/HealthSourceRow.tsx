@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useHealthStatus } from '@/lib/hooks/useSettings';
+import { useHealthStatus } from '@/lib/hooks/useSources';
 import type { HealthStatus } from '@/lib/services/healthAccess';
 
 import { describeLastCheck, getHealthState } from './healthState';

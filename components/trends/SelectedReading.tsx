@@ -1,5 +1,3 @@
-import { endOfDay } from 'date-fns/endOfDay';
-import { startOfDay } from 'date-fns/startOfDay';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
@@ -18,11 +16,10 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { MEASURES } from '@/lib/measures/measures';
 import { RANGE_ARROWS } from '@/lib/measures/thresholds';
 import { setRecordingFilters } from '@/lib/stores/recordingFilters';
-import { NO_FILTERS } from '@/lib/trends/periods';
+import { getDayRange, NO_FILTERS } from '@/lib/trends/periods';
 
 import { describePoint, formatPointTime, listPointRemarks } from './descriptions';
 import type { MeasureTrend } from './measureTrend';
-
 
 interface SelectedReadingProps {
   trend: MeasureTrend;
@@ -36,8 +33,7 @@ function openPoint({ reading, timestamp }: TrendPoint): void {
     openRecording(reading.recording.id);
     return;
   }
-  const dates = { from: startOfDay(timestamp).getTime(), to: endOfDay(timestamp).getTime() };
-  setRecordingFilters({ ...NO_FILTERS, dates });
+  setRecordingFilters({ ...NO_FILTERS, dates: getDayRange(timestamp) });
   router.navigate('/');
 }
 

@@ -1,8 +1,9 @@
 import type { TrendPoint } from '@/lib/charts/trendPoints';
 import { formatDateAndTime, formatDateRange } from '@/lib/i18n/datePhrases';
 import type { Localizer } from '@/lib/i18n/localizer';
-import { getMeasureLabel } from '@/lib/measures/labels';
+import { formatMeasureValue, getMeasureLabel } from '@/lib/measures/labels';
 import { MEASURES } from '@/lib/measures/measures';
+import { RANGE_SIDES } from '@/lib/measures/thresholds';
 import type { MeasureStatistics } from '@/lib/trends/statistics';
 import type { RangeSide } from '@/types/measures';
 
@@ -14,15 +15,13 @@ export function listRangeCounts(
   { readings, aboveCount, belowCount }: MeasureStatistics,
 ): { side: RangeSide; text: string }[] {
   const counts = { above: aboveCount, below: belowCount };
-  return (['above', 'below'] as const)
-    .filter((side) => counts[side] > 0)
-    .map((side) => ({
-      side,
-      text: t(`trends.rangeCounts.${side}`, {
-        number: formatNumber(counts[side]),
-        total: formatNumber(readings.length),
-      }),
-    }));
+  return RANGE_SIDES.filter((side) => counts[side] > 0).map((side) => ({
+    side,
+    text: t(`trends.rangeCounts.${side}`, {
+      number: formatNumber(counts[side]),
+      total: formatNumber(readings.length),
+    }),
+  }));
 }
 
 export function formatPointTime(localizer: Localizer, { timestamp, reading }: TrendPoint): string {
@@ -45,10 +44,10 @@ export function describePoint(
   trend: MeasureTrend,
   point: TrendPoint,
 ): string {
-  const { t, formatNumber } = localizer;
+  const { t } = localizer;
   const side = point.reading?.rangeSide;
   return [
-    `${formatNumber(point.value)} ${t(MEASURES[trend.measureKey].unitKey)}`,
+    formatMeasureValue(localizer, point.value, trend.measureKey),
     ...(side ? [t(`measures.rangeSides.${side}`)] : []),
     ...listPointRemarks(localizer, point),
     formatPointTime(localizer, point),

@@ -18,11 +18,13 @@ interface EcgGridOptions {
 /** Returns the 1 mm and 5 mm lines of ECG paper, from the origin. Printers rasterize patterns. */
 export function buildEcgGridPaths({ widthMm, heightMm, unitsPerMm }: EcgGridOptions): EcgGridPaths {
   const paths = { minorPath: '', majorPath: '' };
-  const toUnits = (lengthMm: number): number => roundCoordinate(lengthMm * unitsPerMm);
+  const scaleLength = (lengthMm: number): number => roundCoordinate(lengthMm * unitsPerMm);
   const addLine = (offsetMm: number, line: string): void => {
     paths[offsetMm % MAJOR_GRID_MM === 0 ? 'majorPath' : 'minorPath'] += line;
   };
-  for (let xMm = 0; xMm <= widthMm; xMm++) addLine(xMm, `M${toUnits(xMm)},0V${toUnits(heightMm)}`);
-  for (let yMm = 0; yMm <= heightMm; yMm++) addLine(yMm, `M0,${toUnits(yMm)}H${toUnits(widthMm)}`);
+  for (let xMm = 0; xMm <= widthMm; xMm++)
+    addLine(xMm, `M${scaleLength(xMm)},0V${scaleLength(heightMm)}`);
+  for (let yMm = 0; yMm <= heightMm; yMm++)
+    addLine(yMm, `M0,${scaleLength(yMm)}H${scaleLength(widthMm)}`);
   return paths;
 }

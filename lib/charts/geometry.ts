@@ -6,10 +6,12 @@ export interface Point {
   y: number;
 }
 
-export interface Rectangle extends Point {
+export interface Size {
   width: number;
   height: number;
 }
+
+export type Rectangle = Point & Size;
 
 export type Scale = (value: number) => number;
 

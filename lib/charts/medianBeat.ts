@@ -2,10 +2,9 @@ import { extent } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
 import type { MarkerName, Markers, MedianBeat } from '@/types/analysis';
+import type { Wave } from '@/types/measures';
 
 import { buildLinePath, type Rectangle, type Scale } from './geometry';
-
-export type Wave = 'P' | 'QRS' | 'T';
 
 export interface WaveSpan {
   wave: Wave;

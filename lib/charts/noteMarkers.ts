@@ -1,5 +1,6 @@
 import type { NumberedNote } from '@/lib/trends/notes';
 
+import { clampValue } from './clampValue';
 import { type Rectangle, roundCoordinate, type Scale } from './geometry';
 
 /** A pill above the plot, centred on `x`. Notes that would collide share one, such as "3–7". */
@@ -37,7 +38,7 @@ export function layoutNoteMarkers({ notes, plot, getX, size }: NoteMarkerOptions
     const characterCount = formatNoteMarker(numbers, String).length;
     const width = size * (1 + (characterCount - 1) * CHARACTER_WIDTH_RATIO);
     const middle = (getX(first.recording.startedAt) + getX(last.recording.startedAt)) / 2;
-    const x = Math.min(Math.max(middle, plot.x + width / 2), plot.x + plot.width - width / 2);
+    const x = clampValue(middle, plot.x + width / 2, plot.x + plot.width - width / 2);
     return { x, width, ...numbers };
   }
 

@@ -2,6 +2,7 @@ import { computeIntervals } from '@/lib/ecg';
 import { getMeasureValue } from '@/lib/measures/measures';
 import type { BeatSeries, MarkerName, Markers } from '@/types/analysis';
 
+import { CYCLE_RATIO_AFTER_R, CYCLE_RATIO_BEFORE_R } from './beatWindow';
 import { getWaveSpans, type WaveSpan } from './medianBeat';
 
 export const INTERVAL_LANES = ['P', 'PR', 'QRS', 'T', 'QT'] as const;
@@ -41,10 +42,6 @@ export interface AnnotationOptions {
 }
 
 export const LABEL_GAP_PT = 5;
-
-/** The extent of an excluded beat before and after its R peak, as a share of each RR interval. */
-const BEAT_START_FRACTION = 0.35;
-const BEAT_END_FRACTION = 1 - BEAT_START_FRACTION;
 
 const LANE_START_MARKERS: Record<IntervalLane, MarkerName> = {
   P: 'pOn',
@@ -101,8 +98,8 @@ function getBeatSpan(peaksX: number[], beatIndex: number, maxRrWidth: number): S
   const peakX = peaksX[beatIndex];
   const previousRrWidth = Math.min(maxRrWidth, peakX - (peaksX[beatIndex - 1] ?? -Infinity));
   const nextRrWidth = Math.min(maxRrWidth, (peaksX[beatIndex + 1] ?? Infinity) - peakX);
-  const x = peakX - BEAT_START_FRACTION * previousRrWidth;
-  return { x, width: peakX + BEAT_END_FRACTION * nextRrWidth - x };
+  const x = peakX - CYCLE_RATIO_BEFORE_R * previousRrWidth;
+  return { x, width: peakX + CYCLE_RATIO_AFTER_R * nextRrWidth - x };
 }
 
 /** Applies the median beat's markers to each included beat. At fast rates it skips labels. */

@@ -4,6 +4,7 @@ import type { BeatSeries, EcgSignal } from '@/types/analysis';
 
 import { clampValue } from './clampValue';
 import { STANDARD_GAIN_MM_PER_MV, STANDARD_SPEED_MM_PER_S } from './ecgGrid';
+import type { Size } from './geometry';
 import { buildTracePath } from './tracePath';
 
 export type SignalZoom = 1 | 2;
@@ -147,7 +148,7 @@ export function buildTilePath(signal: EcgSignal, paper: SignalPaper, tileIndex: 
 export function buildOverviewPath(
   signal: EcgSignal,
   amplitudeRange: AmplitudeRange,
-  { width, height }: { width: number; height: number },
+  { width, height }: Size,
 ): string {
   const durationS = signal.samplesUv.length / signal.sampleRateHz;
   const unitsPerUv = height / getSpanUv(amplitudeRange);

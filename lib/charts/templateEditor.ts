@@ -5,7 +5,7 @@ import type { MarkerName, Markers } from '@/types/analysis';
 
 import { clampValue } from './clampValue';
 import type { EcgGridPaths } from './ecgGrid';
-import { roundCoordinate, type Scale } from './geometry';
+import { roundCoordinate, type Scale, type Size } from './geometry';
 import {
   type BeatWindow,
   buildMedianBeatPath,
@@ -13,11 +13,6 @@ import {
   getTemplateWindow,
   type MedianBeatScales,
 } from './medianBeat';
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 export interface MarkerHandle {
   name: MarkerName;

@@ -8,6 +8,7 @@ import { isGoodReading, type Reading } from '@/lib/trends/readings';
 import type { Threshold } from '@/types/measures';
 import type { TimeRange } from '@/types/recording';
 
+import { clampValue } from './clampValue';
 import { buildLinePath, type Rectangle, type Scale } from './geometry';
 import { buildNoteGuidePath, layoutNoteMarkers, type NoteMarker } from './noteMarkers';
 import { getTimeTicks, type TimeTick } from './timeAxis';
@@ -66,6 +67,8 @@ const MAX_DAILY_LINE_DURATION_MS = 100 * millisecondsInDay;
 const MIN_GAP_MS = 14 * millisecondsInDay;
 const MIN_GAP_RATIO = 0.1;
 const MIN_RADIUS_RATIO = 0.6;
+/** The width that one point needs: its diameter and a gap of one radius. */
+const RADII_PER_POINT = 3;
 
 export function isDensePeriod(readings: Reading[]): boolean {
   if (readings.length <= MAX_SPARSE_READING_COUNT) return false;
@@ -73,7 +76,7 @@ export function isDensePeriod(readings: Reading[]): boolean {
   return last.recording.startedAt - first.recording.startedAt >= MIN_DENSE_DURATION_MS;
 }
 
-/** Over a long dense period, a line through every daily median would fill the chart with ink. */
+/** Over a long dense period, a line through every daily median would cover the points. */
 export function hasWeeklyLine({ from, to }: TimeRange): boolean {
   return to - from > MAX_DAILY_LINE_DURATION_MS;
 }
@@ -149,8 +152,8 @@ export function layoutTrendChart({
       ? getDenseLineValues(readings, dailyMedians, timeRange)
       : readings.filter(isGoodReading).map(getTrendValue)
   ).map(locatePoint);
-  const uncrowdedRadius = plot.width / Math.max(1, points.length) / 3;
-  const pointRadius = Math.min(maxRadius, Math.max(maxRadius * MIN_RADIUS_RATIO, uncrowdedRadius));
+  const fittingRadius = plot.width / Math.max(1, points.length) / RADII_PER_POINT;
+  const pointRadius = clampValue(fittingRadius, maxRadius * MIN_RADIUS_RATIO, maxRadius);
   const noteOptions = { notes, plot, getX, size: noteMarkerSize };
   return {
     getX,

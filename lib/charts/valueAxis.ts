@@ -22,17 +22,17 @@ interface ValueAxisOptions {
 
 /** A narrower axis would magnify measurement scatter of a few ms or bpm into a trend. */
 const MIN_VALUE_SPAN = 30;
-/** The reach is longer upward, because readers look for the distance to the upper limit. */
-const LIMIT_REACH_ABOVE = 90;
-const LIMIT_REACH_BELOW = 30;
+/** The distance from the values at which a limit is still drawn. The upper limit matters more. */
+const MAX_LIMIT_DISTANCE_ABOVE = 90;
+const MAX_LIMIT_DISTANCE_BELOW = 30;
 const VALUE_MARGIN_RATIO = 0.05;
 const TICK_STEPS = [10, 20, 25, 40, 50, 100, 200, 500, 1000];
 const MIN_INTERVAL_COUNT = 1.5;
 const MAX_INTERVAL_COUNT = 5;
-/** A round tick closer to a limit than this share of `minTickSpacing` gives way to the limit. */
+/** A round tick closer to a limit than this share of `minTickSpacing` is omitted. */
 const LIMIT_CLEARANCE_RATIO = 0.6;
 
-/** Covers every value and the nearer limit. The other limit is included when it is within reach. */
+/** Covers every value and the nearer limit. It includes the other limit if that is near a value. */
 function getDomain(values: number[], limits: number[]): [number, number] {
   const [lowest = 0, highest = 0] = extent(values.length > 0 ? values : limits);
   const middle = (lowest + highest) / 2;
@@ -40,7 +40,7 @@ function getDomain(values: number[], limits: number[]): [number, number] {
   const visibleLimits = limits.filter(
     (limit) =>
       limit === nearestLimit ||
-      (limit >= lowest - LIMIT_REACH_BELOW && limit <= highest + LIMIT_REACH_ABOVE),
+      (limit >= lowest - MAX_LIMIT_DISTANCE_BELOW && limit <= highest + MAX_LIMIT_DISTANCE_ABOVE),
   );
   const margin = (highest - lowest) * VALUE_MARGIN_RATIO;
   const start = Math.min(lowest - margin, ...visibleLimits);
@@ -59,8 +59,8 @@ function selectStep(span: number, maxIntervalCount: number): number {
 function extendDomain([start, end]: [number, number], step: number): [number, number] {
   const [lower, upper] = [Math.floor(start / step) * step, Math.ceil(end / step) * step];
   const hasTwoTicks = Math.floor(end / step) > Math.ceil(start / step);
-  const reach = hasTwoTicks ? step / 2 : step;
-  return [start - lower <= reach ? lower : start, upper - end <= reach ? upper : end];
+  const maxExtension = hasTwoTicks ? step / 2 : step;
+  return [start - lower <= maxExtension ? lower : start, upper - end <= maxExtension ? upper : end];
 }
 
 export function layoutValueAxis(options: ValueAxisOptions): { getY: Scale; ticks: ValueTick[] } {

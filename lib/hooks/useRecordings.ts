@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
+import { listDeletedRecordings } from '@/lib/services/deletion';
 import {
   countRecordings,
   getRecordingDetail,
@@ -16,6 +17,7 @@ import {
 } from '@/lib/services/recordingQueries';
 import { NO_FILTERS } from '@/lib/trends/periods';
 import type {
+  DeletedRecordingSummary,
   RecordingDetail,
   RecordingFilters,
   RecordingListItem,
@@ -87,4 +89,8 @@ export function useRecordingDetail(recordingId: string): UseQueryResult<Recordin
   return useServiceQuery(queryKeys.recordingDetail(recordingId), (dependencies) =>
     getRecordingDetail(dependencies, recordingId),
   );
+}
+
+export function useDeletedRecordings(): UseQueryResult<DeletedRecordingSummary[]> {
+  return useServiceQuery(queryKeys.deletedRecordings, listDeletedRecordings);
 }

@@ -1,6 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { getHealthStatus, type HealthStatus } from '@/lib/services/healthAccess';
 import { getPreferences } from '@/lib/services/preferences';
 import { getProfile } from '@/lib/services/profile';
 import { getThresholds } from '@/lib/services/thresholds';
@@ -24,10 +23,6 @@ export function useProfile(): UseQueryResult<Profile> {
 
 export function useThresholds(): UseQueryResult<Thresholds> {
   return useServiceQuery(queryKeys.thresholds, getThresholds);
-}
-
-export function useHealthStatus(): UseQueryResult<HealthStatus> {
-  return useServiceQuery(queryKeys.healthStatus, getHealthStatus);
 }
 
 export function useNotificationPermission(): UseQueryResult<NotificationPermission> {

@@ -14,7 +14,7 @@ import { useLocalizer } from './useLocalizer';
 import { useRecordingCount } from './useRecordings';
 import { useServiceMutation, useServiceQuery } from './useService';
 
-export type ConnectFailure = 'denied' | 'offline' | 'failed';
+type ConnectFailure = 'denied' | 'offline' | 'failed';
 
 interface ConnectWithings {
   connect: () => void;

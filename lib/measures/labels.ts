@@ -54,19 +54,27 @@ export function getMeasureLabel(t: TFunction, key: MeasureKey, qtcFormula: QtcFo
   return key === 'QTc' ? `${label} ${t(`measures.formulas.${qtcFormula}`)}` : label;
 }
 
+/** Returns text such as "452 ms". */
+export function formatMeasureValue(
+  { t, formatNumber }: Localizer,
+  value: number,
+  key: MeasureKey,
+): string {
+  return `${formatNumber(value)} ${t(MEASURES[key].unitKey)}`;
+}
+
 /** Returns text for screen readers, such as "QT, 452 ms, Above your range". */
 export function describeMeasure(
-  { t, formatNumber }: Localizer,
+  localizer: Localizer,
   values: MeasuredRecording,
   key: MeasureKey,
 ): string {
+  const { t } = localizer;
   const value = getMeasureValue(values, key);
   const side = getRangeSide(values.outOfRange, key);
   const parts = [
     getMeasureLabel(t, key, values.qtcFormula),
-    value === null
-      ? t('measures.notMeasured')
-      : `${formatNumber(value)} ${t(MEASURES[key].unitKey)}`,
+    value === null ? t('measures.notMeasured') : formatMeasureValue(localizer, value, key),
   ];
   if (side) parts.push(t(`measures.rangeSides.${side}`));
   return parts.join(', ');

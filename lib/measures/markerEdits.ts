@@ -3,15 +3,15 @@ import { pairs } from 'd3-array';
 import {
   areMarkersValid,
   computeIntervals,
-  computeQtcMs,
   type EditableBeat,
   getMarkerLimitsMs,
   MARKER_NAMES,
 } from '@/lib/ecg';
 import type { Analysis, MarkerName, Markers } from '@/types/analysis';
-import type { Thresholds } from '@/types/measures';
+import type { Thresholds, Wave } from '@/types/measures';
 
 import type { MeasuredRecording } from './labels';
+import { computeRoundedQtcMs } from './measures';
 import { findOutOfRange } from './thresholds';
 
 export type MarkerViolation = 'order' | 'nextBeat';
@@ -22,9 +22,7 @@ export const MARKER_WAVES = {
   qrsOn: 'QRS',
   qrsOff: 'QRS',
   tEnd: 'T',
-} as const satisfies Record<MarkerName, string>;
-
-type MarkerWave = (typeof MARKER_WAVES)[MarkerName];
+} as const satisfies Record<MarkerName, Wave>;
 
 const INITIAL_QRS_HALF_WIDTH_MS = 40;
 const MAX_INITIAL_P_RANGE_MS = 240;
@@ -38,7 +36,7 @@ export function findMarkerViolation(beat: EditableBeat): MarkerViolation | null 
 }
 
 /** Adds the markers of a wave that was not found, in the middle of its free range. */
-export function addWaveMarkers(beat: EditableBeat, wave: MarkerWave): Markers {
+export function addWaveMarkers(beat: EditableBeat, wave: Wave): Markers {
   const { markers } = beat;
   if (wave === 'QRS') {
     return { ...markers, qrsOn: -INITIAL_QRS_HALF_WIDTH_MS, qrsOff: INITIAL_QRS_HALF_WIDTH_MS };
@@ -56,9 +54,7 @@ export function measureMarkers(
   thresholds: Thresholds,
 ): MeasuredRecording {
   const intervals = computeIntervals(markers);
-  const { qtMs } = intervals;
-  const qtcMs =
-    qtMs === null || medianRrMs === null ? null : computeQtcMs(qtMs, medianRrMs, qtcFormula);
+  const qtcMs = computeRoundedQtcMs({ qtMs: intervals.qtMs, medianRrMs }, qtcFormula);
   const values = { ...intervals, qtcMs };
   return { ...values, qtcFormula, outOfRange: findOutOfRange(values, thresholds) };
 }

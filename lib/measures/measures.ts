@@ -1,3 +1,5 @@
+import { computeQtcMs } from '@/lib/ecg';
+import type { QtcFormula } from '@/types/analysis';
 import type { MeasureKey } from '@/types/measures';
 import type { RecordingSummary } from '@/types/recording';
 
@@ -34,4 +36,13 @@ export const MEASURES: Record<MeasureKey, Measure> = {
 export function getMeasureValue(values: Partial<MeasureValues>, key: MeasureKey): number | null {
   const value = values[MEASURES[key].field] ?? null;
   return value === null ? null : Math.round(value);
+}
+
+/** Returns QTc in whole ms, or `null` when `qtMs` or `medianRrMs` is missing. */
+export function computeRoundedQtcMs(
+  { qtMs, medianRrMs }: Pick<RecordingSummary, 'qtMs' | 'medianRrMs'>,
+  formula: QtcFormula,
+): number | null {
+  if (qtMs === null || medianRrMs === null) return null;
+  return Math.round(computeQtcMs(qtMs, medianRrMs, formula));
 }

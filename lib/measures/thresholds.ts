@@ -18,6 +18,8 @@ export const DEFAULT_THRESHOLDS: Thresholds = {
   QTc: { measure: 'QTc', minMs: 350, maxMs: 460, enabled: true },
 };
 
+export const RANGE_SIDES: readonly RangeSide[] = ['above', 'below'];
+
 export const RANGE_ARROWS: Record<RangeSide, string> = { above: '↑', below: '↓' };
 
 /** Returns `null` when the measure has no threshold or its threshold is disabled. */

@@ -44,7 +44,7 @@ export interface TrendSelection {
   filters: RecordingFilters;
 }
 
-export type TrendRecordingDetail = MedianBeat & Pick<Analysis, 'automaticMarkers'>;
+type TrendRecordingDetail = MedianBeat & Pick<Analysis, 'automaticMarkers'>;
 
 export type DetailLookup = (recordingId: string) => TrendRecordingDetail;
 

@@ -7,8 +7,7 @@ import {
 import { insertNotifications } from '@/lib/db/notifications';
 import { selectProfile } from '@/lib/db/profile';
 import { selectThresholds } from '@/lib/db/thresholds';
-import { computeQtcMs } from '@/lib/ecg';
-import { getMeasureValue } from '@/lib/measures/measures';
+import { computeRoundedQtcMs, getMeasureValue } from '@/lib/measures/measures';
 import { findOutOfRange, getRangeSide, THRESHOLD_MEASURES } from '@/lib/measures/thresholds';
 import type { QtcFormula } from '@/types/analysis';
 import type { Alert, Thresholds } from '@/types/measures';
@@ -27,10 +26,7 @@ function evaluateIntervals(
   qtcFormula: QtcFormula,
   thresholds: Thresholds,
 ): EvaluatedIntervals {
-  const { qtMs, medianRrMs } = stored;
-  const hasQt = qtMs !== null && medianRrMs !== null;
-  const qtcMs = hasQt ? Math.round(computeQtcMs(qtMs, medianRrMs, qtcFormula)) : null;
-  const intervals = { ...stored, qtcMs, qtcFormula };
+  const intervals = { ...stored, qtcMs: computeRoundedQtcMs(stored, qtcFormula), qtcFormula };
   return { ...intervals, outOfRange: findOutOfRange(intervals, thresholds) };
 }
 

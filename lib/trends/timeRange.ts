@@ -1,12 +1,10 @@
 import { extent } from 'd3-array';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { endOfDay } from 'date-fns/endOfDay';
 import { isSameDay } from 'date-fns/isSameDay';
-import { startOfDay } from 'date-fns/startOfDay';
 
 import type { RecordingFilters, RecordingSummary, TimeRange } from '@/types/recording';
 
-import { resolveTimeRange } from './periods';
+import { getDayRange, resolveTimeRange } from './periods';
 
 const SAME_DAY_MARGIN_MS = 2 * millisecondsInMinute;
 
@@ -22,7 +20,7 @@ export function getTrendTimeRange(
   const selectedRange = resolveTimeRange(dates, now);
   if (selectedRange) return selectedRange;
   const [first = now, last = now] = extent(recordings, ({ startedAt }) => startedAt);
-  const days = { from: startOfDay(first).getTime(), to: endOfDay(last).getTime() };
+  const days = getDayRange(first, last);
   if (!isSameDay(first, last)) return days;
   return {
     from: Math.max(days.from, first - SAME_DAY_MARGIN_MS),

@@ -4,8 +4,8 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { DeletedRecordingList } from '@/components/settings/DeletedRecordingList';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { useDeletedRecordings } from '@/lib/hooks/useDeletedRecordings';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useDeletedRecordings } from '@/lib/hooks/useRecordings';
 
 export default function RecentlyDeletedRoute(): ReactElement {
   const { t } = useLocalizer();

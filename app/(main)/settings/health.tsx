@@ -5,7 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 import { HealthSettings } from '@/components/settings/HealthSettings';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useHealthStatus } from '@/lib/hooks/useSettings';
+import { useHealthStatus } from '@/lib/hooks/useSources';
 
 export default function HealthRoute(): ReactElement {
   const { t } = useLocalizer();

@@ -5,12 +5,13 @@ import Svg from 'react-native-svg';
 
 import { Trace } from '@/components/charts/Trace';
 import { WAVE_COLORS } from '@/components/charts/WaveShading';
-import { type Wave, WAVE_MARKERS } from '@/lib/charts/medianBeat';
+import { WAVE_MARKERS } from '@/lib/charts/medianBeat';
 import type { TemplateEditorLayout } from '@/lib/charts/templateEditor';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { WAVE_SHADING_OPACITY } from '@/lib/theme/colors';
 import { useThemeColors } from '@/lib/theme/useThemeColors';
 import type { Markers } from '@/types/analysis';
+import type { Wave } from '@/types/measures';
 
 import type { MarkerPositions } from './useMarkerPositions';
 

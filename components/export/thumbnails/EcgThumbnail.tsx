@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Rect } from 'react-native-svg';
 
 import { buildTracePath } from '@/lib/charts/tracePath';
+import { STRIP_DURATION_S, STRIPS_PER_PAGE } from '@/lib/reports/ecg/strips';
 import type { ExportPreview } from '@/lib/services/export/preview';
 import { LIGHT_COLORS } from '@/lib/theme/colors';
 import type { EcgSignal } from '@/types/analysis';
@@ -12,9 +13,7 @@ import { BeatPanel, EcgPanel, MARGIN, Page, TextBars } from './PageParts';
 const FACTS_FRAME = { x: MARGIN, y: 44, width: 300, height: 20 };
 const BEAT_FRAME = { x: 332, y: 44, width: 70, height: 40 };
 const TRACE_FRAME = { x: MARGIN, y: 96, width: 380, height: 180 };
-const STRIP_COUNT = 3;
-const STRIP_DURATION_S = 10;
-const STRIP_HEIGHT = TRACE_FRAME.height / STRIP_COUNT;
+const STRIP_HEIGHT = TRACE_FRAME.height / STRIPS_PER_PAGE;
 
 function buildStripPath(signal: EcgSignal, index: number): string {
   const top = index * STRIP_HEIGHT;
@@ -34,7 +33,7 @@ function buildStripPath(signal: EcgSignal, index: number): string {
 export function EcgThumbnail({ preview }: { preview: ExportPreview }): ReactElement {
   const { beats, filteredSignal, settings } = preview;
   const stripPaths = filteredSignal
-    ? range(STRIP_COUNT).map((index) => buildStripPath(filteredSignal, index))
+    ? range(STRIPS_PER_PAGE).map((index) => buildStripPath(filteredSignal, index))
     : [];
   return (
     <Page isLandscape title={settings.localizer.t('ecgReport.title')}>

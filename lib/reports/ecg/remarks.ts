@@ -75,7 +75,7 @@ function describeAnalysis(settings: RenderSettings, detail: RecordingDetail): Ri
   return joinText(sentences, ' ');
 }
 
-/** Returns what a reader must know to weigh the page: quality, missing values and edits. */
+/** Returns the remarks on signal quality, missing values, edits and damaged samples. */
 export function writeRemarks(settings: RenderSettings, item: EcgReportItem): RichText {
   const damage =
     !item.samplesUv && translateRichText(settings.localizer.t, 'ecgReport.remarks.damaged');

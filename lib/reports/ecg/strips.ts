@@ -1,5 +1,6 @@
 import { extent, range } from 'd3-array';
 
+import { clampValue } from '@/lib/charts/clampValue';
 import {
   MAJOR_GRID_MM,
   STANDARD_GAIN_MM_PER_MV,
@@ -29,7 +30,7 @@ interface Strip {
 }
 
 export const STRIPS_PER_PAGE = 3;
-const STRIP_DURATION_S = 10;
+export const STRIP_DURATION_S = 10;
 /** The space for the calibration pulse, before the trace. */
 const LEAD_IN_MM = 10;
 export const PAPER_WIDTH_MM = LEAD_IN_MM + STRIP_DURATION_S * STANDARD_SPEED_MM_PER_S;
@@ -64,10 +65,7 @@ function listBaselinesMm(
     (valueUv) => (valueUv / 1000) * STANDARD_GAIN_MM_PER_MV,
   );
   const snappedMm = Math.round((stripHeightMm + minMm + maxMm) / 2 / MAJOR_GRID_MM) * MAJOR_GRID_MM;
-  const offsetMm = Math.min(
-    stripHeightMm - MAJOR_GRID_MM,
-    Math.max(STANDARD_GAIN_MM_PER_MV, snappedMm),
-  );
+  const offsetMm = clampValue(snappedMm, STANDARD_GAIN_MM_PER_MV, stripHeightMm - MAJOR_GRID_MM);
   if (rowCount === 1) return [offsetMm];
   const paperHeightMm = rowCount * stripHeightMm;
   const firstMm = Math.min(paperHeightMm / 2, Math.max(offsetMm, maxMm * BEAT_VARIATION_RATIO));
@@ -137,7 +135,7 @@ export function layoutStrips(
 ): Block {
   const fittingMm =
     Math.floor(availablePt / PT_PER_MM / STRIPS_PER_PAGE / MAJOR_GRID_MM) * MAJOR_GRID_MM;
-  const heightMm = Math.max(MIN_STRIP_HEIGHT_MM, Math.min(MAX_STRIP_HEIGHT_MM, fittingMm));
+  const heightMm = clampValue(fittingMm, MIN_STRIP_HEIGHT_MM, MAX_STRIP_HEIGHT_MM);
   const stripCount = countStrips(trace.durationS);
   const firstIndex = pageIndex * STRIPS_PER_PAGE;
   const rowCount = Math.min(STRIPS_PER_PAGE, stripCount - firstIndex);

@@ -43,17 +43,17 @@ const WORD_BOUNDARY = /[\s\u0e00-\u0e7f\u3000-\u9fff]+/;
 const EMPHASIS_TAG = /<\/?b>/;
 const PLACEHOLDER = /{{(\w+)}}/;
 
-function toRichText(text: Text): RichText {
+function ensureRichText(text: Text): RichText {
   return typeof text === 'string' ? { plainText: text, content: markup`${text}` } : text;
 }
 
 export function styleText(text: Text, className: string): RichText {
-  const { plainText, content } = toRichText(text);
+  const { plainText, content } = ensureRichText(text);
   return { plainText, content: markup`<span class="${className}">${content}</span>` };
 }
 
 export function emphasizeText(text: Text): RichText {
-  const { plainText, content } = toRichText(text);
+  const { plainText, content } = ensureRichText(text);
   return { plainText, content: markup`<b>${content}</b>` };
 }
 
@@ -65,7 +65,7 @@ export function isolateText(text: string): RichText {
 /** Joins the items that are not empty. */
 export function joinText(items: (Text | false | null)[], separator: string): RichText {
   const parts = items
-    .flatMap((item) => (item ? toRichText(item) : []))
+    .flatMap((item) => (item ? ensureRichText(item) : []))
     .filter(({ plainText }) => plainText);
   return {
     plainText: parts.map(({ plainText }) => plainText).join(separator),
@@ -79,7 +79,7 @@ export function joinText(items: (Text | false | null)[], separator: string): Ric
 /** Separates phrases by dots. On a right-to-left page, a Latin one such as "25 mm/s" stays whole. */
 export function joinPhrases(phrases: (Text | false | null)[]): RichText {
   const isolatedPhrases = phrases.map((phrase) => {
-    const { plainText, content } = toRichText(phrase || '');
+    const { plainText, content } = ensureRichText(phrase || '');
     const className = RIGHT_TO_LEFT_LETTER.test(plainText) ? 'phrase' : 'phrase ltr';
     return styleText({ plainText, content }, className);
   });
@@ -108,12 +108,12 @@ export function translateRichText(
 }
 
 export function measureTextPt(text: Text, styleName: TextStyleName): number {
-  return estimateWidthPt(toRichText(text).plainText, TEXT_STYLES[styleName]);
+  return estimateWidthPt(ensureRichText(text).plainText, TEXT_STYLES[styleName]);
 }
 
 /** Wraps `text` in `widthPt`. The font shrinks a little where that keeps a long word whole. */
 export function layoutText(text: Text, styleName: TextStyleName, widthPt: number): Block {
-  const { plainText, content } = toRichText(text);
+  const { plainText, content } = ensureRichText(text);
   const style: TextStyle = TEXT_STYLES[styleName];
   const longestWordPt = max(plainText.split(WORD_BOUNDARY), (word) => estimateWidthPt(word, style));
   const fontScale = widthPt / (longestWordPt || widthPt);

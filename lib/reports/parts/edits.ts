@@ -1,8 +1,9 @@
 import { computeIntervals } from '@/lib/ecg';
 import type { Localizer } from '@/lib/i18n/localizer';
+import { computeRoundedQtcMs } from '@/lib/measures/measures';
 import type { Analysis, MarkerName, Markers, QtcFormula } from '@/types/analysis';
 
-import { computeOptionalQtcMs, type ParameterValues } from './parameters';
+import type { ParameterValues } from './parameters';
 import { keepLeftToRight } from './phrases';
 
 /** Returns `values` as they were before the markers were edited. */
@@ -12,7 +13,7 @@ export function getAutomaticValues(
   formula: QtcFormula,
 ): ParameterValues {
   const automaticValues = { ...values, ...computeIntervals(automaticMarkers) };
-  return { ...automaticValues, qtcMs: computeOptionalQtcMs(automaticValues, formula) };
+  return { ...automaticValues, qtcMs: computeRoundedQtcMs(automaticValues, formula) };
 }
 
 /** Returns "+6 ms", "added" or "removed", or `null` for a marker that was left alone. */

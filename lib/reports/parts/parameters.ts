@@ -1,8 +1,8 @@
-import { computeQtcMs } from '@/lib/ecg';
 import {
+  computeRoundedQtcMs,
   getMeasureValue,
-  type Measure,
   MEASURES,
+  type Measure,
   type MeasureValues,
 } from '@/lib/measures/measures';
 import { getEnabledThreshold, getRangeSide } from '@/lib/measures/thresholds';
@@ -24,13 +24,6 @@ export interface Parameter {
   threshold: Threshold | null;
   getValue: (values: ParameterValues) => number | null;
   getRangeSide: (outOfRange: OutOfRangeCode[]) => RangeSide | null;
-}
-
-export function computeOptionalQtcMs(
-  { qtMs, medianRrMs }: Pick<ParameterValues, 'qtMs' | 'medianRrMs'>,
-  formula: QtcFormula,
-): number | null {
-  return qtMs === null || medianRrMs === null ? null : computeQtcMs(qtMs, medianRrMs, formula);
 }
 
 function createParameter(
@@ -64,8 +57,7 @@ function createQtcParameters(settings: RenderSettings): Parameter[] {
       ...qtc,
       ...getLabels(otherFormula),
       threshold: null,
-      getValue: (values) =>
-        getMeasureValue({ qtcMs: computeOptionalQtcMs(values, otherFormula) }, 'QTc'),
+      getValue: (values) => computeRoundedQtcMs(values, otherFormula),
       getRangeSide: () => null,
     },
   ];

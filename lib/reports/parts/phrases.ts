@@ -1,6 +1,5 @@
-import { parseISO } from 'date-fns/parseISO';
-
 import type { Localizer } from '@/lib/i18n/localizer';
+import { parseCalendarDate } from '@/lib/i18n/parseCalendarDate';
 import { getWatchLabel } from '@/lib/measures/labels';
 import { RANGE_ARROWS } from '@/lib/measures/thresholds';
 import type { RangeSide } from '@/types/measures';
@@ -55,7 +54,7 @@ export function describePerson({ localizer, person }: RenderSettings): RichText 
   const { name, dateOfBirth, ageBand, sex } = person;
   const age = dateOfBirth
     ? t('report.person.born', {
-        date: formatDate(parseISO(`${dateOfBirth}T12:00`).getTime(), 'date'),
+        date: formatDate(parseCalendarDate(dateOfBirth).getTime(), 'date'),
       })
     : ageBand && formatAgeBand(localizer, ageBand);
   return joinPhrases([name && isolateText(name), age, sex && t(`report.person.sexes.${sex}`)]);

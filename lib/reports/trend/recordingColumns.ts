@@ -53,9 +53,9 @@ export function createRecordingColumns(
   const getTextSpacePt = (date: DateColumn): number =>
     CONTENT_WIDTH_PT - GUTTER_COLUMN.widthPt - sum(valueWidthsPt) - date.widthPt;
   const wideDate = createDateColumn(model);
-  const isCramped =
+  const needsTwoLineDate =
     getTextSpacePt(wideDate) < Math.min(MIN_TEXT_COLUMNS_WIDTH_PT, sum(textWidthsPt));
-  const date = isCramped ? createDateColumn(model, 2) : wideDate;
+  const date = needsTwoLineDate ? createDateColumn(model, 2) : wideDate;
 
   const sparePt = Math.max(0, getTextSpacePt(date) - sum(textWidthsPt));
   const extraPt = sparePt / (valueWidthsPt.length + textWidthsPt.length);

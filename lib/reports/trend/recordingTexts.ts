@@ -12,7 +12,7 @@ export type TextColumnName = 'source' | 'watchLabel' | 'remarks';
 export type TextGetters = Record<TextColumnName | 'unreadable', ByRecording<Text>>;
 
 /** Rows repeat few distinct cells, and translating, formatting and measuring them is slow. */
-export function memoize<Result>(
+export function memoizeByKey<Result>(
   getKey: ByRecording<unknown>,
   compute: ByRecording<Result>,
 ): ByRecording<Result> {
@@ -45,18 +45,18 @@ export function createTextGetters({ localizer, notes }: TrendModel): TextGetters
   }
 
   return {
-    source: memoize(
+    source: memoizeByKey(
       ({ source }) => source,
       ({ source }) => t(`report.recordings.sources.${source}`),
     ),
-    watchLabel: memoize(
+    watchLabel: memoizeByKey(
       ({ deviceClassification }) => deviceClassification,
       ({ deviceClassification }) => formatWatchLabel(localizer, deviceClassification ?? ''),
     ),
-    remarks: memoize(
+    remarks: memoizeByKey(
       ({ id, quality, edited }) => `${quality} ${edited} ${noteNumbers.get(id)}`,
       writeRemarks,
     ),
-    unreadable: memoize(({ unreadableReason }) => unreadableReason, describeUnreadable),
+    unreadable: memoizeByKey(({ unreadableReason }) => unreadableReason, describeUnreadable),
   };
 }

@@ -7,7 +7,7 @@ import { renderDateCell } from './dateColumn';
 import { indexMissingReasons, type MissingReasonIndex } from './missingReasons';
 import type { Series, TrendModel } from './model';
 import { createRecordingColumns, GUTTER_COLUMN } from './recordingColumns';
-import { type ByRecording, createTextGetters, memoize } from './recordingTexts';
+import { type ByRecording, createTextGetters, memoizeByKey } from './recordingTexts';
 import { markup, type Markup } from '../layout/markup';
 import type { Block, Row, Section } from '../layout/pagination';
 import {
@@ -25,7 +25,7 @@ function createValueCellRenderer(
   series: Series,
   { getLetter }: MissingReasonIndex,
 ): ByRecording<Markup> {
-  const renderValue = memoize(series.getValue, (recording) => {
+  const renderValue = memoizeByKey(series.getValue, (recording) => {
     const rangeSide = series.getRangeSide(recording.outOfRange);
     const emphasis = series.isPrimary ? 'strong' : '';
     const text = formatFlaggedValue(localizer, series.getValue(recording), rangeSide);
@@ -46,7 +46,7 @@ export function createRecordingsTable(model: TrendModel): Section {
     createValueCellRenderer(model, series, missingReasons),
   );
   const createCellLayout = (getText: ByRecording<Text>, widthPt: number): ByRecording<Block> =>
-    memoize(getText, (recording) => layoutCell(getText(recording), 'cell', widthPt));
+    memoizeByKey(getText, (recording) => layoutCell(getText(recording), 'cell', widthPt));
   const layoutSource = createCellLayout(textGetters.source, source.widthPt);
   const layoutWatchLabel = createCellLayout(textGetters.watchLabel, watchLabel.widthPt);
   const layoutRemarks = createCellLayout(textGetters.remarks, remarks.widthPt);
@@ -64,7 +64,7 @@ export function createRecordingsTable(model: TrendModel): Section {
       ...texts.map((text) => text.heightPt),
     );
     const heightPt = Math.max(ROW_HEIGHT_PT, textHeightPt + 2 * ROW_PADDING_PT);
-    const render = (): Markup => {
+    const renderRow = (): Markup => {
       const [sourceCell, ...lastCells] = texts.map(
         (text) => markup`<td class="muted">${text.render()}</td>`,
       );
@@ -78,7 +78,7 @@ export function createRecordingsTable(model: TrendModel): Section {
           <td></td>${lastCells}
         </tr>`;
     };
-    return { heightPt, render };
+    return { heightPt, render: renderRow };
   }
 
   const hasFlags = model.recordings.some(({ outOfRange }) => outOfRange.length > 0);
