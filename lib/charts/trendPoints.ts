@@ -1,5 +1,4 @@
-import { ascending, quantileSorted } from 'd3-array';
-
+import { computeMedian } from '@/lib/ecg/median';
 import { isGoodReading, type Reading } from '@/lib/trends/readings';
 import { findExtremes } from '@/lib/trends/statistics';
 
@@ -40,7 +39,7 @@ function getMedian(readings: Reading[]): TrendValue {
   const last = readings[readings.length - 1];
   return {
     timestamp: (first.recording.startedAt + last.recording.startedAt) / 2,
-    value: quantileSorted(readings.map(({ value }) => value).sort(ascending), 0.5) as number,
+    value: computeMedian(readings.map(({ value }) => value)),
     kind: 'reading',
     reading: null,
   };

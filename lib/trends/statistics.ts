@@ -1,5 +1,6 @@
-import { greatest, least, median, sort } from 'd3-array';
+import { sort } from 'd3-array';
 
+import { computeMedian } from '@/lib/ecg/median';
 import type { MeasureKey } from '@/types/measures';
 import type { RecordingFilters, RecordingSummary } from '@/types/recording';
 
@@ -33,15 +34,25 @@ function findBaseline(goodReadings: Reading[]): Reading | null {
 }
 
 /** Among equal values, a good reading wins over a noisy one, and then the newer one wins. */
+function winsTie(newer: Reading, older: Reading): boolean {
+  return isGoodReading(newer) || !isGoodReading(older);
+}
+
+/** `readings` is oldest first. */
 export function findExtremes(readings: Reading[]): Pick<MeasureStatistics, 'lowest' | 'highest'> {
-  const candidates = [
-    ...readings.filter((reading) => !isGoodReading(reading)),
-    ...readings.filter(isGoodReading),
-  ].reverse();
-  return {
-    lowest: least(candidates, ({ value }) => value) ?? null,
-    highest: greatest(candidates, ({ value }) => value) ?? null,
-  };
+  if (readings.length === 0) return { lowest: null, highest: null };
+  let lowest = readings[0];
+  let highest = readings[0];
+  for (const reading of readings) {
+    const { value } = reading;
+    if (value < lowest.value || (value === lowest.value && winsTie(reading, lowest))) {
+      lowest = reading;
+    }
+    if (value > highest.value || (value === highest.value && winsTie(reading, highest))) {
+      highest = reading;
+    }
+  }
+  return { lowest, highest };
 }
 
 /** With `outOfRangeOnly` the first readings are a biased sample, so there is no baseline. */
@@ -52,14 +63,14 @@ export function summarizeReadings(
   const goodReadings = readings.filter(isGoodReading);
   const latest = readings.at(-1) ?? null;
   const baseline = outOfRangeOnly ? null : findBaseline(goodReadings);
-  const medianValue = median(goodReadings, ({ value }) => value);
+  const goodValues = goodReadings.map(({ value }) => value);
   return {
     readings,
     latest,
     ...findExtremes(readings),
     baseline,
     change: latest && baseline ? latest.value - baseline.value : null,
-    median: medianValue === undefined ? null : Math.round(medianValue),
+    median: goodValues.length > 0 ? Math.round(computeMedian(goodValues)) : null,
     aboveCount: readings.filter(({ rangeSide }) => rangeSide === 'above').length,
     belowCount: readings.filter(({ rangeSide }) => rangeSide === 'below').length,
   };
