@@ -16,11 +16,11 @@ import { htmlPrinter } from '../standIns/printer';
 const ZIP_RULE = `an ECG report is one PDF up to ${MAX_PDF_PAGE_COUNT} pages, and a ZIP of PDFs past that`;
 
 /** Returns `requestedFile`, with .pdf and .zip exchanged when the page count requires it. */
-function resolveOutputFile(requestedFile: string, { fileType, pageCount }: ExportPlan): string {
+function resolveOutputFile(requestedFile: string, { fileType, countPages }: ExportPlan): string {
   const extension = getExtension(requestedFile);
   if (extension === '.html' && fileType === 'zip') {
     throw new RangeError(
-      `an .html --output-file holds at most ${MAX_PDF_PAGE_COUNT} ECG pages, got ${pageCount}; use .zip`,
+      `an .html --output-file holds at most ${MAX_PDF_PAGE_COUNT} ECG pages, got ${countPages()}; use .zip`,
     );
   }
   if (extension === '.html' || extension === `.${fileType}`) return requestedFile;
@@ -43,7 +43,8 @@ function createTemporaryDirectory(outputFile: string): string {
 }
 
 function describeOutput(outputFile: string, requestedFile: string, plan: ExportPlan): string {
-  const pages = plan.pageCount === null ? '' : `, pages: ${plan.pageCount}`;
+  const pageCount = plan.countPages();
+  const pages = pageCount === null ? '' : `, pages: ${pageCount}`;
   const summary = `Wrote ${outputFile} (recordings: ${plan.recordings.length}${pages})`;
   return outputFile === requestedFile
     ? summary

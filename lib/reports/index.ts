@@ -2,6 +2,7 @@ import { sortOldestFirst } from '@/lib/trends/readings';
 import { computeMeasureStatistics } from '@/lib/trends/statistics';
 import type { Recording } from '@/types/recording';
 
+import { cacheTranslations } from './cacheTranslations';
 import { countRecordingPages, layoutEcgReport } from './ecg/pages';
 import { renderDocument, type ReportLayout } from './parts/document';
 import { redactNotes, redactPerson } from './privacy';
@@ -30,7 +31,11 @@ export type {
 // Every entry point redacts its input, so no renderer receives what it must not print.
 
 function redactSettings({ personalDetails, privacy, ...settings }: ReportSettings): RenderSettings {
-  return { ...settings, person: redactPerson(personalDetails, privacy, settings.createdAt) };
+  return {
+    ...settings,
+    localizer: cacheTranslations(settings.localizer),
+    person: redactPerson(personalDetails, privacy, settings.createdAt),
+  };
 }
 
 function layoutRedactedTrendReport(

@@ -90,13 +90,13 @@ export async function planEcgPdf(
   const recordingIds = summaries.map(({ id }) => id);
   const recordings = await database.runQuery((sql) => selectRecordingsByIds(sql, recordingIds));
   const parts = splitIntoParts(recordings, settings);
-  const pageCount = sum(parts, (part) => part.pageCount);
+  const countPages = (): number => sum(parts, (part) => part.pageCount);
   if (parts.length > 1) {
-    return { fileType: 'zip', pageCount, writeFile: (job) => writeZip(job, parts, settings) };
+    return { fileType: 'zip', countPages, writeFile: (job) => writeZip(job, parts, settings) };
   }
   return {
     fileType: 'pdf',
-    pageCount,
+    countPages,
     writeFile: (job) => printParts(job, parts, settings, (bytes) => job.writer.appendBytes(bytes)),
   };
 }

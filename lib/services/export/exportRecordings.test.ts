@@ -167,13 +167,13 @@ test.each([
 });
 
 test.each(['trend', 'ecg'] as const)(
-  'the planned pageCount of format %s is printed',
+  'the planned page count of format %s is printed',
   async (format) => {
     const { dependencies } = await createDailyHistory(4, { durationS: 60 });
     const plan = await planExport(dependencies, createExportRequest({ format }));
 
     const { text } = await runExport(dependencies, { format });
 
-    expect(text).toContain(`Page ${plan!.pageCount} of ${plan!.pageCount}`);
+    expect(text).toContain(`Page ${plan!.countPages()} of ${plan!.countPages()}`);
   },
 );

@@ -24,5 +24,9 @@ async function writeJson(
 }
 
 export function planJson(selection: ExportSelection): FilePlan {
-  return { fileType: 'json', pageCount: null, writeFile: (job) => writeJson(job, selection) };
+  return {
+    fileType: 'json',
+    countPages: () => null,
+    writeFile: (job) => writeJson(job, selection),
+  };
 }

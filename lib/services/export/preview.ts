@@ -18,6 +18,7 @@ interface PageWaveforms {
 
 export interface ExportPreview extends ExportPlan, PageWaveforms {
   timeRange: TimeRange;
+  pageCount: number | null;
 }
 
 async function loadTrendWaveforms(
@@ -65,5 +66,6 @@ export async function getExportPreview(
     ...plan,
     ...(await WAVEFORM_LOADERS[format](dependencies, plan)),
     timeRange: getTrendTimeRange(recordings, filters.dates, settings.createdAt),
+    pageCount: plan.countPages(),
   };
 }

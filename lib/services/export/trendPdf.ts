@@ -30,7 +30,7 @@ async function writeTrendPdf(
 export function planTrendPdf(selection: ExportSelection): FilePlan {
   return {
     fileType: 'pdf',
-    pageCount: countTrendReportPages(selection, selection.settings),
+    countPages: () => countTrendReportPages(selection, selection.settings),
     writeFile: (job) => writeTrendPdf(job, selection),
   };
 }

@@ -46,7 +46,7 @@ export interface WriteResult {
 /** The file that a format will write for one selection. */
 export interface FilePlan {
   fileType: FileType;
-  /** `null` for a format without pages. */
-  pageCount: number | null;
+  /** Returns `null` for a format without pages. It can lay out the whole report. */
+  countPages(): number | null;
   writeFile(job: ExportJob): Promise<WriteResult>;
 }
