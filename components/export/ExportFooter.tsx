@@ -34,7 +34,7 @@ function Warning({ title, message }: { title: string; message: string }): ReactE
 
 export function ExportFooter({ controller, request, preview }: ExportFooterProps): ReactElement {
   const { t } = useLocalizer();
-  const { state, percent, startExport, shareFile, cancelExport } = controller;
+  const { state, startExport, shareFile, cancelExport } = controller;
   const fileType = preview?.fileType ?? (request.format === 'json' ? 'json' : 'pdf');
   return (
     <Footer>
@@ -46,7 +46,7 @@ export function ExportFooter({ controller, request, preview }: ExportFooterProps
           onPress={() => startExport(request)}
         />
       )}
-      {state.status === 'running' && <ExportProgress percent={percent} onCancel={cancelExport} />}
+      {state.status === 'running' && <ExportProgress onCancel={cancelExport} />}
       {state.status === 'failed' && (
         <>
           <Warning

@@ -5,14 +5,12 @@ import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useExportProgress } from '@/lib/stores/exportProgress';
 
-interface ExportProgressProps {
-  percent: number;
-  onCancel: () => void;
-}
-
-export function ExportProgress({ percent, onCancel }: ExportProgressProps): ReactElement {
+/** Subscribes to the progress itself, so the form does not render again for each percent. */
+export function ExportProgress({ onCancel }: { onCancel: () => void }): ReactElement {
   const { t, formatNumber } = useLocalizer();
+  const percent = useExportProgress((progress) => progress.percent);
   const label = t('export.progress.label');
   return (
     <View className="flex-row items-center gap-4">

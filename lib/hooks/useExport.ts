@@ -6,6 +6,7 @@ import { ExportError } from '@/lib/services/export/exportError';
 import { exportRecordings, type ExportResult } from '@/lib/services/export/exportRecordings';
 import { type ExportPreview, getExportPreview } from '@/lib/services/export/preview';
 import type { ExportRequest } from '@/lib/services/export/types';
+import { useExportProgress } from '@/lib/stores/exportProgress';
 import type { ExportedFile } from '@/types/files';
 
 import { queryKeys } from './queryKeys';
@@ -20,8 +21,6 @@ export type ExportState =
 
 export interface ExportController {
   state: ExportState;
-  /** From 0 to 100, while the status is `running`. */
-  percent: number;
   /** Creates the file and opens the share sheet, unless the user must hear of damaged samples. */
   startExport(request: ExportRequest): Promise<void>;
   shareFile(file: ExportedFile): Promise<void>;
@@ -39,11 +38,14 @@ export function useExportPreview(request: ExportRequest): UseQueryResult<ExportP
   );
 }
 
+function reportProgress(completedRatio: number): void {
+  useExportProgress.setState({ percent: Math.floor(100 * completedRatio) });
+}
+
 /** Runs one export at a time. Leaving the screen cancels it. */
 export function useExport(): ExportController {
   const dependencies = useServiceDependencies();
   const [state, setState] = useState(IDLE);
-  const [percent, setPercent] = useState(0);
   const abortController = useRef<AbortController>(null);
 
   const cancelExport = useCallback(() => {
@@ -65,12 +67,12 @@ export function useExport(): ExportController {
     abortController.current?.abort();
     abortController.current = new AbortController();
     const { signal } = abortController.current;
-    setPercent(0);
+    reportProgress(0);
     setState({ status: 'running' });
     try {
       const result = await exportRecordings(dependencies, request, {
         signal,
-        onProgress: (completedRatio) => setPercent(Math.floor(100 * completedRatio)),
+        onProgress: reportProgress,
       });
       if (signal.aborted) return;
       if (result.damagedCount > 0) setState({ status: 'damaged', result });
@@ -82,5 +84,5 @@ export function useExport(): ExportController {
     }
   }
 
-  return { state, percent, startExport, shareFile, cancelExport };
+  return { state, startExport, shareFile, cancelExport };
 }
