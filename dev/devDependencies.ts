@@ -16,6 +16,7 @@ import { createEmulatorClients } from './account/emulatorClients';
 import { type CsvEcg, createFakeEcg } from './appleHealth/csvEcg';
 import { type BackendAddress, DEFAULT_PORTS, LOOPBACK_HOST } from './backend/address';
 import { createBrowserStandIns } from './browser';
+import { openBrowserSqlConnection } from './browser/sqlConnection';
 import { createSyntheticHistory } from './ecg/syntheticHistory';
 import { getScenario } from './scenarios';
 import type { DevDependencies } from './scenarios/scenario';
@@ -53,8 +54,9 @@ function createMemoryStorage(): Pick<
   AppDependencies,
   'databaseFile' | 'keyStore' | 'keyValueStore'
 > {
+  const openConnection = IS_BROWSER ? openBrowserSqlConnection : openSqlConnection;
   return {
-    databaseFile: createMemoryDatabaseFile(() => openSqlConnection(':memory:')),
+    databaseFile: createMemoryDatabaseFile(() => openConnection(':memory:')),
     keyStore: createMemoryKeyValueStore(),
     keyValueStore: createMemoryKeyValueStore(),
   };

@@ -1,5 +1,6 @@
-import { openSqlConnection } from '@/lib/platform/sqlConnection';
 import type { DatabaseFile } from '@/types/storage';
+
+import { openBrowserSqlConnection } from './sqlConnection';
 
 /** expo-sqlite has no SQLCipher in the browser, so this database is not encrypted. */
 export function createBrowserDatabaseFile(namespace: string): DatabaseFile {
@@ -9,7 +10,7 @@ export function createBrowserDatabaseFile(namespace: string): DatabaseFile {
     open() {
       const fileName = localStorage.getItem(fileNameKey) ?? `${namespace}-${Date.now()}.db`;
       localStorage.setItem(fileNameKey, fileName);
-      return openSqlConnection(fileName);
+      return openBrowserSqlConnection(fileName);
     },
     archive: async () => localStorage.removeItem(fileNameKey),
   };
