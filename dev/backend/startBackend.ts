@@ -7,7 +7,7 @@ import { type BackendAddress, getCallbackUrl } from './address';
 import { writeEmulatorProject } from './emulatorProject';
 import { type Emulators, startEmulators } from './emulators';
 
-const QUOTED_LOG_LINE_COUNT = 8;
+const LOG_TAIL_LINE_COUNT = 8;
 
 export interface Backend {
   /** The addresses and the log file, as the environment variables that tests read. */
@@ -25,7 +25,7 @@ export async function startBackend(address: BackendAddress): Promise<Backend> {
 
   const stopMock = await startWithingsMock({ host, port: ports.withingsMock, callbackUrl });
   let emulators: Emulators | undefined;
-  async function stop(): Promise<void> {
+  async function stopBackend(): Promise<void> {
     stopMock();
     await emulators?.stop();
   }
@@ -34,11 +34,11 @@ export async function startBackend(address: BackendAddress): Promise<Backend> {
     await writeEmulatorProject(projectDirectory, address);
     emulators = startEmulators(projectDirectory, logFile);
     await emulators.waitUntilReady();
-    await checkFunctionsLoaded(callbackUrl);
+    await assertFunctionsLoaded(callbackUrl);
   } catch (error) {
-    await stop();
+    await stopBackend();
     if (!emulators) throw error;
-    throw new Error(`${(error as Error).message}. ${await quoteLog(logFile)}`);
+    throw new Error(`${(error as Error).message}. ${await formatLogTail(logFile)}`);
   }
 
   const environment = {
@@ -48,19 +48,19 @@ export async function startBackend(address: BackendAddress): Promise<Backend> {
     WITHINGS_MOCK_HOST: `${host}:${ports.withingsMock}`,
     EMULATOR_LOG_FILE: logFile,
   };
-  return { environment, logFile, stop };
+  return { environment, logFile, stop: stopBackend };
 }
 
 /** The emulator reports that it is ready even when the functions failed to load. */
-async function checkFunctionsLoaded(callbackUrl: string): Promise<void> {
+async function assertFunctionsLoaded(callbackUrl: string): Promise<void> {
   const { ok, status } = await fetch(callbackUrl, { method: 'HEAD' });
   if (!ok) throw new Error(`HEAD ${callbackUrl} returned ${status}`);
 }
 
-async function quoteLog(logFile: string): Promise<string> {
+async function formatLogTail(logFile: string): Promise<string> {
   const lines = (await readFile(logFile, 'utf8')).trim().split('\n');
   return [
     `The emulators need the Firebase CLI and Java. The end of ${logFile}:`,
-    ...lines.slice(-QUOTED_LOG_LINE_COUNT),
+    ...lines.slice(-LOG_TAIL_LINE_COUNT),
   ].join('\n  ');
 }

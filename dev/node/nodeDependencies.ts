@@ -1,6 +1,8 @@
 import type { PlatformDependencies } from '@/types/dependencies';
 import type { ExportedFile, ShareSheet } from '@/types/files';
 
+import { createFakeAuthBrowser } from '@/dev/standIns/withingsApi';
+
 import { nodeCipher } from './cipher';
 import { loadReportFonts } from './reportFonts';
 import { openSqlJsConnection } from './sqlConnection';
@@ -49,7 +51,7 @@ export function createNodeDependencies(): NodeDependencies {
       openHealthSettings: async () => undefined,
       openAppSettings: async () => undefined,
     },
-    authBrowser: { returnUrl: 'beatspan://withings-callback', openAuthSession: async () => null },
+    authBrowser: createFakeAuthBrowser(null),
     cloud: null,
     loadReportFonts,
     getDeviceLocale: () => ({

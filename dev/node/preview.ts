@@ -7,6 +7,8 @@ import { join } from 'node:path';
 import type { Browser, Page } from 'playwright-core';
 import createStaticHandler from 'sirv';
 
+import { LOOPBACK_HOST } from '@/dev/backend/address';
+
 import { prepareDevEnvironment } from './devEnvironment';
 
 export const OUTPUT_DIRECTORY = join(__dirname, '..', '..', 'output');
@@ -14,7 +16,7 @@ export const OUTPUT_DIRECTORY = join(__dirname, '..', '..', 'output');
 const PREVIEW_DIRECTORY = join(OUTPUT_DIRECTORY, 'preview');
 
 /** iPhone SE (first generation), iPhone 14 and iPhone 15 Pro Max, keyed by width in points. */
-export const PHONES = {
+const PHONES = {
   320: { height: 568, insets: { top: 20, bottom: 0 } },
   390: { height: 844, insets: { top: 47, bottom: 34 } },
   430: { height: 932, insets: { top: 59, bottom: 34 } },
@@ -46,9 +48,9 @@ export function buildPreview(mode: 'development' | 'production' = 'development')
 
 export async function servePreview(): Promise<{ origin: string; close: () => void }> {
   const server = createServer(createStaticHandler(PREVIEW_DIRECTORY, { single: true, dev: true }));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(0, LOOPBACK_HOST), 'listening');
   const { port } = server.address() as AddressInfo;
-  return { origin: `http://127.0.0.1:${port}`, close: () => server.close() };
+  return { origin: `http://${LOOPBACK_HOST}:${port}`, close: () => server.close() };
 }
 
 /** Opens a page with a phone's size, touch screen and safe areas. */

@@ -6,8 +6,9 @@ import { saveNotes } from '@/lib/services/notes';
 import type { CloudServices } from '@/types/cloud';
 import type { ServiceDependencies } from '@/types/dependencies';
 
+import { injectFault, stallRequest } from './faults';
 import type { DevDependencies, Scenario } from './scenario';
-import { completeFirstRun, seedHistory } from './seed';
+import { completeFirstRun, seedHistory, seedWithoutCloud } from './seed';
 import { TEST_LOGINS } from '../account/testLogins';
 import { createMemoryBackend, createMemoryCloud, type MemoryBackend } from '../standIns/cloud';
 import { createMemoryKeyValueStore } from '../standIns/keyValueStore';
@@ -61,24 +62,11 @@ async function seedNewPhone(dependencies: DevDependencies): Promise<InstalledClo
   return account;
 }
 
-/** Returns a version of `sendRequest` that never settles after `answeredCount` calls. */
-function stallRequests<Parameters extends unknown[], Result>(
-  sendRequest: (...parameters: Parameters) => Promise<Result>,
-  answeredCount: number,
-): typeof sendRequest {
-  let callCount = 0;
-  return (...parameters) =>
-    callCount++ < answeredCount ? sendRequest(...parameters) : new Promise(() => undefined);
-}
-
 export const ACCOUNT_SCENARIOS: Record<string, Scenario> = {
   'account-backed-up': seedBackup,
   'account-new-phone': seedNewPhone,
 
-  async 'account-unavailable'(dependencies) {
-    dependencies.cloud = null;
-    await completeFirstRun(dependencies);
-  },
+  'account-unavailable': seedWithoutCloud,
 
   async 'account-signed-out'(dependencies) {
     const { cloud } = installMemoryCloud(dependencies);
@@ -90,7 +78,7 @@ export const ACCOUNT_SCENARIOS: Record<string, Scenario> = {
   async 'account-slow-server'(dependencies) {
     const { auth } = installMemoryCloud(dependencies).cloud;
     await completeFirstRun(dependencies);
-    auth.signIn = stallRequests(auth.signIn, 0);
+    auth.signIn = stallRequest;
   },
 
   async 'account-locked'(dependencies) {
@@ -111,12 +99,12 @@ export const ACCOUNT_SCENARIOS: Record<string, Scenario> = {
 
   async 'account-backing-up'(dependencies) {
     const { documents } = (await seedAccount(dependencies)).cloud;
-    documents.commitWrites = stallRequests(documents.commitWrites, 2);
+    documents.commitWrites = injectFault(documents.commitWrites, 2, stallRequest);
   },
 
   async 'account-slow-restore'(dependencies) {
     const { documents } = (await seedNewPhone(dependencies)).cloud;
-    documents.listDocuments = stallRequests(documents.listDocuments, 3);
+    documents.listDocuments = injectFault(documents.listDocuments, 3, stallRequest);
   },
 
   async 'account-queued'(dependencies) {

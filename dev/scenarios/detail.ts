@@ -4,6 +4,7 @@ import { createRecordingId } from '@/lib/services/import/recordingId';
 import type { ServiceDependencies } from '@/types/dependencies';
 import type { EcgHeader } from '@/types/healthStore';
 
+import { damageSamples } from './faults';
 import type { DevDependencies, Scenario } from './scenario';
 import { completeFirstRun } from './seed';
 import { DEFAULT_ECG_OPTIONS, type EcgOptions, generateEcg } from '../ecg/generateEcg';
@@ -81,9 +82,7 @@ export const DETAIL_SCENARIOS: Record<string, Scenario> = {
   'detail-no-sample-rate': createScenario({ header: { sampleRateHz: null } }),
 
   async 'detail-damaged'(dependencies) {
-    await seedRecording(dependencies);
-    const decrypt = (): Promise<never> => Promise.reject(new Error('Authentication tag mismatch'));
-    dependencies.cipher = { ...dependencies.cipher, decrypt };
+    await damageSamples(await seedRecording(dependencies), DETAIL_RECORDING_ID);
   },
 
   async 'detail-read-only'(dependencies) {

@@ -1,6 +1,6 @@
-import { upsertSealedSamples } from '@/lib/db/samples';
 import { updateProfile } from '@/lib/services/profile';
 
+import { damageSamples, stallRequest } from './faults';
 import type { Scenario } from './scenario';
 import { seedHistory } from './seed';
 
@@ -16,7 +16,7 @@ export const EXPORT_SCENARIOS: Record<string, Scenario> = {
 
   async 'export-stalled'(dependencies) {
     await seedHistory(dependencies);
-    dependencies.printer = { printPdf: () => new Promise(() => undefined) };
+    dependencies.printer = { printPdf: stallRequest };
   },
 
   async 'export-failing'(dependencies) {
@@ -35,8 +35,6 @@ export const EXPORT_SCENARIOS: Record<string, Scenario> = {
 
   async 'export-damaged'(dependencies) {
     const { services, recordingIds } = await seedHistory(dependencies);
-    await services.database.runQuery((sql) =>
-      upsertSealedSamples(sql, recordingIds[1], new Uint8Array(64)),
-    );
+    await damageSamples(services, recordingIds[1]);
   },
 };

@@ -1,6 +1,7 @@
 import { connectHealthStore, disconnectHealthStore } from '@/lib/services/healthAccess';
 import { setSourceStatus } from '@/lib/services/sourceLinks';
 
+import { injectFault, stallRequest } from './faults';
 import type { DevDependencies, Scenario } from './scenario';
 import { completeFirstRun, seedHistory } from './seed';
 import { createSyntheticHistory } from '../ecg/syntheticHistory';
@@ -14,22 +15,6 @@ async function requestAccess(
 ): Promise<void> {
   dependencies.healthStore.permission = permission;
   await connectHealthStore(await completeFirstRun(dependencies));
-}
-
-/** Lets the first `loadCount` recordings load, and answers the rest with `replacement`. */
-function interruptLoading(
-  { healthStore }: DevDependencies,
-  loadCount: number,
-  replacement: () => Promise<never>,
-): void {
-  const { loadSamples } = healthStore;
-  let callCount = 0;
-  healthStore.loadSamples = (externalId) =>
-    ++callCount <= loadCount ? loadSamples(externalId) : replacement();
-}
-
-function waitForever(): Promise<never> {
-  return new Promise(() => undefined);
 }
 
 /** Returns a scenario whose latest recording is the one at `index` of the default history. */
@@ -57,18 +42,20 @@ export const RECORDINGS_SCENARIOS: Record<string, Scenario> = {
   },
 
   async loading(dependencies) {
-    dependencies.healthStore.listEcg = waitForever;
+    dependencies.healthStore.listEcg = stallRequest;
     await requestAccess(dependencies, 'granted');
   },
 
   async importing(dependencies) {
-    interruptLoading(dependencies, 21, waitForever);
+    const { healthStore } = dependencies;
+    healthStore.loadSamples = injectFault(healthStore.loadSamples, 21, stallRequest);
     await requestAccess(dependencies, 'granted');
   },
 
   async 'import-error'(dependencies) {
-    dependencies.healthStore.recordings.splice(8);
-    interruptLoading(dependencies, 6, () =>
+    const { healthStore } = dependencies;
+    healthStore.recordings.splice(8);
+    healthStore.loadSamples = injectFault(healthStore.loadSamples, 6, () =>
       Promise.reject(new Error('HKErrorDatabaseInaccessible')),
     );
     await requestAccess(dependencies, 'granted');

@@ -7,6 +7,13 @@ import { updateProfile } from '@/lib/services/profile';
 import { getRecordingDetail } from '@/lib/services/recordingQueries';
 import { openStorage } from '@/lib/services/storage';
 import type { PlatformDependencies, ServiceDependencies } from '@/types/dependencies';
+import type { PersonalDetails } from '@/types/profile';
+
+export const PERSON: PersonalDetails = {
+  name: 'Maria Keller',
+  dateOfBirth: '1971-04-12',
+  sex: 'female',
+};
 
 /** Indices count from the newest recording. */
 const NOTES_BY_INDEX = new Map([
@@ -44,11 +51,17 @@ export async function seedHistory(
   const services = await completeFirstRun(dependencies);
   await connectHealthStore(services);
   const { importedIds: recordingIds } = await importRecordings(services);
-  await updateProfile(services, { name: 'Maria Keller', dateOfBirth: '1971-04-12', sex: 'female' });
+  await updateProfile(services, PERSON);
   for (const [index, recordingId] of recordingIds.entries()) {
     const notes = NOTES_BY_INDEX.get(index);
     if (notes) await saveNotes(services, { recordingId, notes });
     if (index === EDITED_INDEX) await moveTEnd(services, recordingId, 20);
   }
   return { services, recordingIds };
+}
+
+/** Acts as a build without a Firebase configuration. */
+export async function seedWithoutCloud(dependencies: PlatformDependencies): Promise<void> {
+  dependencies.cloud = null;
+  await completeFirstRun(dependencies);
 }

@@ -1,13 +1,11 @@
 import { DEFAULT_THRESHOLDS } from '@/lib/measures/thresholds';
 import { markAlertsRead } from '@/lib/services/alerts';
 import { deleteRecording } from '@/lib/services/deletion';
-import { connectHealthStore } from '@/lib/services/healthAccess';
 import { saveThresholds } from '@/lib/services/thresholds';
 import { subDays } from 'date-fns/subDays';
 
 import type { DevDependencies, Scenario } from './scenario';
 import { completeFirstRun, seedHistory } from './seed';
-import type { FakeHealthPermission } from '../standIns/healthStore';
 
 const RECORDING_COUNT = 12;
 
@@ -36,19 +34,9 @@ async function seedSettings(dependencies: DevDependencies): Promise<void> {
   await dependencies.notifier.requestPermission();
 }
 
-function createHealthScenario(permission: FakeHealthPermission): Scenario {
-  return async (dependencies) => {
-    dependencies.healthStore.permission = permission;
-    await connectHealthStore(await completeFirstRun(dependencies));
-  };
-}
-
 export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
   settings: seedSettings,
   'settings-empty': completeFirstRun,
-  'settings-health-hidden': createHealthScenario('hidden'),
-  'settings-health-refused': createHealthScenario('refused'),
-  'settings-health-unavailable': createHealthScenario('unavailable'),
 
   async 'settings-notifications-denied'(dependencies) {
     await seedSettings(dependencies);

@@ -4,8 +4,9 @@ import { WithingsError } from '@/lib/services/withings/withingsError';
 import type { ServiceDependencies } from '@/types/dependencies';
 import type { WithingsApi, WithingsFailureReason } from '@/types/withings';
 
+import { injectFault, stallRequest } from './faults';
 import type { DevDependencies, Scenario } from './scenario';
-import { completeFirstRun } from './seed';
+import { completeFirstRun, seedWithoutCloud } from './seed';
 import { createMemoryCloud } from '../standIns/cloud';
 import { createFakeNetwork } from '../standIns/network';
 import { createFakeAuthBrowser, createFakeWithingsApi } from '../standIns/withingsApi';
@@ -47,14 +48,11 @@ export const WITHINGS_SCENARIOS: Record<string, Scenario> = {
   'withings-not-permitted': createFailureScenario('notPermitted'),
   'withings-unreachable': createFailureScenario('unavailable'),
 
-  async 'withings-unavailable'(dependencies) {
-    dependencies.cloud = null;
-    await completeFirstRun(dependencies);
-  },
+  'withings-unavailable': seedWithoutCloud,
 
   async 'withings-connecting'(dependencies) {
     await seedDisconnected(dependencies);
-    dependencies.authBrowser.openAuthSession = () => new Promise(() => undefined);
+    dependencies.authBrowser.openAuthSession = stallRequest;
   },
 
   async 'withings-denied'(dependencies) {
@@ -66,11 +64,7 @@ export const WITHINGS_SCENARIOS: Record<string, Scenario> = {
   async 'withings-syncing'(dependencies) {
     const { api, services } = await seedDisconnected(dependencies);
     await connectWithings(services);
-    const { downloadRecordings } = api;
-    api.downloadRecordings = (headers) => {
-      api.downloadRecordings = () => new Promise(() => undefined);
-      return downloadRecordings(headers);
-    };
+    api.downloadRecordings = injectFault(api.downloadRecordings, 1, stallRequest);
   },
 
   async 'withings-offline'(dependencies) {

@@ -9,7 +9,7 @@ const SINGLE: Control = ['radio', 'Single'];
 const PERSONAL_DETAILS: Control = ['switch', 'Personal details'];
 
 /** Opens Export as Trends does, then presses each of `controls`. */
-function defineState(name: string, scenario: string, ...controls: Control[]): ScreenState {
+function createState(name: string, scenario: string, ...controls: Control[]): ScreenState {
   return {
     name: `export-${name}`,
     scenario,
@@ -22,18 +22,18 @@ function defineState(name: string, scenario: string, ...controls: Control[]): Sc
 }
 
 export const EXPORT_STATES: ScreenState[] = [
-  defineState('filtered', 'history'),
-  defineState('all', 'history', ALL, PERSONAL_DETAILS, ['switch', 'Notes']),
-  defineState('single', 'history', SINGLE, ECG_PDF),
-  defineState('picker', 'history', SINGLE, ['button', 'QTc']),
-  defineState('zip', 'history', ALL, ECG_PDF),
-  defineState('json', 'history', ['checkbox', 'Out of range'], ['radio', 'JSON']),
-  defineState('language', 'history', ['button', 'Report language']),
-  defineState('no-match', 'history-old'),
-  defineState('no-recordings', 'history-empty'),
-  defineState('empty-profile', 'export-empty-profile', PERSONAL_DETAILS),
-  defineState('progress', 'export-stalled', CREATE),
-  defineState('failure', 'export-failing', CREATE),
-  defineState('disk-full', 'export-disk-full', CREATE),
-  defineState('damaged', 'export-damaged', ECG_PDF, CREATE),
+  createState('filtered', 'history'),
+  createState('all', 'history', ALL, PERSONAL_DETAILS, ['switch', 'Notes']),
+  createState('single', 'history', SINGLE, ECG_PDF),
+  createState('picker', 'history', SINGLE, ['button', 'QTc']),
+  createState('zip', 'history', ALL, ECG_PDF),
+  createState('json', 'history', ['checkbox', 'Out of range'], ['radio', 'JSON']),
+  createState('language', 'history', ['button', 'Report language']),
+  createState('no-match', 'history-old'),
+  createState('no-recordings', 'history-empty'),
+  createState('empty-profile', 'export-empty-profile', PERSONAL_DETAILS),
+  createState('progress', 'export-stalled', CREATE),
+  createState('failure', 'export-failing', CREATE),
+  createState('disk-full', 'export-disk-full', CREATE),
+  createState('damaged', 'export-damaged', ECG_PDF, CREATE),
 ];

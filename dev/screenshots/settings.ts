@@ -64,9 +64,9 @@ export const SETTINGS_STATES: ScreenState[] = [
     reachState: (page) => page.getByRole('button', { name: 'Disconnect' }).click(),
   },
   { name: 'settings-health-disconnected', scenario: 'settings-empty', path: '/settings/health' },
-  ...['settings-health-hidden', 'settings-health-refused', 'settings-health-unavailable'].map(
-    (scenario) => ({ name: scenario, scenario, path: '/settings/health' }),
-  ),
+  { name: 'settings-health-hidden', scenario: 'empty', path: '/settings/health' },
+  { name: 'settings-health-refused', scenario: 'denied', path: '/settings/health' },
+  { name: 'settings-health-unavailable', scenario: 'unavailable', path: '/settings/health' },
   { name: 'settings-deleted', scenario: 'settings', path: '/settings/deleted' },
   { name: 'settings-deleted-empty', scenario: 'settings-empty', path: '/settings/deleted' },
   { name: 'settings-method', ...METHOD },

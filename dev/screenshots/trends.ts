@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import type { ScreenState } from './screenState';
 
-function defineState(
+function createState(
   name: string,
   scenario: string,
   reachState?: ScreenState['reachState'],
@@ -27,24 +27,24 @@ async function scrubChart(page: Page, ratio: number): Promise<void> {
 }
 
 export const TRENDS_STATES: ScreenState[] = [
-  defineState('30-days', 'history', (page) => page.getByRole('slider').waitFor()),
-  defineState('7-days', 'history', (page) => selectPeriod(page, '7 days')),
-  defineState('all-time', 'history', (page) => selectPeriod(page, 'All time')),
-  defineState('scrubbing', 'history', (page) => scrubChart(page, 0.76)),
-  defineState('measures', 'history', (page) =>
+  createState('30-days', 'history', (page) => page.getByRole('slider').waitFor()),
+  createState('7-days', 'history', (page) => selectPeriod(page, '7 days')),
+  createState('all-time', 'history', (page) => selectPeriod(page, 'All time')),
+  createState('scrubbing', 'history', (page) => scrubChart(page, 0.76)),
+  createState('measures', 'history', (page) =>
     page.getByText('Values are medians').scrollIntoViewIfNeeded(),
   ),
-  defineState('heart-rate', 'history', (page) =>
+  createState('heart-rate', 'history', (page) =>
     page.getByRole('button', { name: 'Heart rate' }).click(),
   ),
-  defineState('legend', 'history', (page) =>
+  createState('legend', 'history', (page) =>
     page.getByRole('button', { name: 'About this chart' }).click(),
   ),
-  defineState('no-data', 'history-empty'),
-  defineState('empty-period', 'history-old'),
-  defineState('one-point', 'history-one'),
-  defineState('not-measured', 'history-flat-t'),
-  defineState('1063-points', 'history-1063', async (page) => {
+  createState('no-data', 'history-empty'),
+  createState('empty-period', 'history-old'),
+  createState('one-point', 'history-one'),
+  createState('not-measured', 'history-flat-t'),
+  createState('1063-points', 'history-1063', async (page) => {
     await selectPeriod(page, 'All time');
     await scrubChart(page, 0.4);
   }),

@@ -1,4 +1,3 @@
-
 import { CloudError } from '@/lib/backup/cloudError';
 import type { AuthClient, AuthUser, Credentials } from '@/types/account';
 import { createStore } from 'zustand/vanilla';
@@ -14,7 +13,7 @@ function createUid(): string {
 
 export function createMemoryAuthClient(
   accounts: MemoryAccounts,
-  reachServer: () => Promise<void>,
+  requireOnline: () => Promise<void>,
 ): AuthClient {
   const userStore = createStore<AuthUser | null>(() => null);
 
@@ -23,8 +22,8 @@ export function createMemoryAuthClient(
     return user;
   }
 
-  async function authenticate({ email, password }: Credentials): Promise<AuthUser> {
-    await reachServer();
+  async function verifyCredentials({ email, password }: Credentials): Promise<AuthUser> {
+    await requireOnline();
     const account = accounts.get(email.toLowerCase());
     if (account?.password !== password) throw new CloudError('invalidCredentials');
     return { uid: account.uid, email: email.toLowerCase(), isAnonymous: false };
@@ -37,27 +36,27 @@ export function createMemoryAuthClient(
       return userStore.subscribe((user) => listener(user));
     },
     async signInAnonymously() {
-      await reachServer();
+      await requireOnline();
       return setUser({ uid: createUid(), email: null, isAnonymous: true });
     },
     async signUp({ email, password }) {
-      await reachServer();
+      await requireOnline();
       if (accounts.has(email.toLowerCase())) throw new CloudError('emailInUse');
       const user = userStore.getState();
       const uid = user?.isAnonymous ? user.uid : createUid();
       accounts.set(email.toLowerCase(), { uid, password });
-      return setUser(await authenticate({ email, password }));
+      return setUser(await verifyCredentials({ email, password }));
     },
-    signIn: async (credentials) => setUser(await authenticate(credentials)),
+    signIn: async (credentials) => setUser(await verifyCredentials(credentials)),
     async signOut() {
       setUser(null);
     },
-    sendPasswordReset: reachServer,
+    sendPasswordReset: requireOnline,
     async reauthenticate(credentials) {
-      await authenticate(credentials);
+      await verifyCredentials(credentials);
     },
     async deleteUser() {
-      await reachServer();
+      await requireOnline();
       accounts.delete(userStore.getState()?.email ?? '');
       setUser(null);
     },

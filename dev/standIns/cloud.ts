@@ -37,12 +37,12 @@ export function createMemoryCloud(
   backend = createMemoryBackend(),
   network: Network = createFakeNetwork(),
 ): CloudServices {
-  async function reachServer(): Promise<void> {
+  async function requireOnline(): Promise<void> {
     if (!(await network.isOnline())) throw new CloudError('offline');
   }
   return {
-    auth: createMemoryAuthClient(backend.accounts, reachServer),
-    documents: createMemoryDocumentStore(backend.documentsByPath, reachServer),
+    auth: createMemoryAuthClient(backend.accounts, requireOnline),
+    documents: createMemoryDocumentStore(backend.documentsByPath, requireOnline),
     withings: { ...UNLINKED_WITHINGS },
   };
 }

@@ -1,4 +1,3 @@
-
 import { CloudError } from '@/lib/backup/cloudError';
 import { getNextRevision } from '@/lib/backup/envelope';
 import type { DocumentFields, DocumentStore, DocumentWrite, StoredDocument } from '@/types/backup';
@@ -7,7 +6,7 @@ import { sort } from 'd3-array';
 /** Of the security rules it has only the revision check. The emulator tests cover the others. */
 export function createMemoryDocumentStore(
   documentsByPath: Map<string, DocumentFields>,
-  reachServer: () => Promise<void>,
+  requireOnline: () => Promise<void>,
 ): DocumentStore {
   function listCollection(collectionPath: string): StoredDocument[] {
     const documents = [...documentsByPath]
@@ -23,21 +22,21 @@ export function createMemoryDocumentStore(
 
   return {
     async getDocument(path) {
-      await reachServer();
+      await requireOnline();
       return documentsByPath.get(path) ?? null;
     },
     async listDocuments(collectionPath, { afterId, limit }) {
-      await reachServer();
+      await requireOnline();
       return listCollection(collectionPath)
         .filter(({ id }) => id > (afterId ?? ''))
         .slice(0, limit);
     },
     async countDocuments(collectionPath) {
-      await reachServer();
+      await requireOnline();
       return listCollection(collectionPath).length;
     },
     async commitWrites(writes) {
-      await reachServer();
+      await requireOnline();
       if (writes.some(isStale)) throw new CloudError('refused');
       for (const { path, fields } of writes) {
         if (fields) documentsByPath.set(path, fields);

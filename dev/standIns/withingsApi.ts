@@ -3,7 +3,7 @@ import type { WithingsApi, WithingsHeader, WithingsLinkStatus } from '@/types/wi
 
 import { createHeartItems, generateSignalUv, MOCK_SAMPLE_RATE_HZ } from '../withings/recordings';
 
-const RETURN_URL = 'beatspan://withings-callback';
+export const RETURN_URL = 'beatspan://withings-callback';
 
 /** Ends every flow with `query`. `null` acts as a user who closes the browser. */
 export function createFakeAuthBrowser(query: string | null = 'ticket=fake'): AuthBrowser {

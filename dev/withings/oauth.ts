@@ -1,13 +1,14 @@
 import { createHmac, randomUUID } from 'node:crypto';
 
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
 import { MOCK_CLIENT_ID, MOCK_CLIENT_SECRET } from './credentials';
 import { createInvalidParameterReply, createSuccessReply, type Reply } from './reply';
 import { type MockAccount, type MockState, serveOperation, type TokenPair } from './state';
 
-const HOUR_MS = 3_600_000;
-const ACCESS_TOKEN_LIFETIME_MS = 3 * HOUR_MS;
-const REFRESH_TOKEN_LIFETIME_MS = 365 * 24 * HOUR_MS;
-const ROTATED_TOKEN_LIFETIME_MS = 8 * HOUR_MS;
+const ACCESS_TOKEN_LIFETIME_MS = 3 * millisecondsInHour;
+const REFRESH_TOKEN_LIFETIME_MS = 365 * millisecondsInDay;
+const ROTATED_TOKEN_LIFETIME_MS = 8 * millisecondsInHour;
 
 export function requestToken(state: MockState, form: URLSearchParams): Reply | null {
   if (

@@ -8,8 +8,9 @@ import { warn } from 'firebase-functions/logger';
 import { getAuthorizations, getLinks, type Link } from './collections';
 import { type Grant, revokeAccess } from './withings/oauth';
 
+const MS_PER_DAY = 86_400_000;
 /** Bounds how long tokens outlive an uninstalled app. Each token refresh restarts it. */
-const IDLE_LINK_LIFETIME_MS = 180 * 24 * 60 * 60_000;
+const IDLE_LINK_LIFETIME_MS = 180 * MS_PER_DAY;
 
 export function computeLinkExpiry(): Timestamp {
   return Timestamp.fromMillis(Date.now() + IDLE_LINK_LIFETIME_MS);

@@ -1,11 +1,13 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { getReadings } from '@/lib/trends/readings';
-import { createDailySummaries, DAY_MS, NOW } from '@/tests/support/reports/recordings';
+import { createDailySummaries, NOW } from '@/tests/support/reports/recordings';
 
 import { buildSparklinePaths } from './sparkline';
 
 function buildPaths(readingCount: number) {
   const readings = getReadings(createDailySummaries(Array(readingCount).fill(400)), 'QT');
-  const timeRange = { from: NOW - 200 * DAY_MS, to: NOW };
+  const timeRange = { from: NOW - 200 * millisecondsInDay, to: NOW };
   return buildSparklinePaths(readings, timeRange, { x: 0, y: 0, width: 100, height: 30 });
 }
 

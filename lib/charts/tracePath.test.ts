@@ -16,7 +16,7 @@ const OPTIONS = {
 };
 
 /** Returns the absolute points of each subpath. */
-function traceSamples(samplesUv, options = {}) {
+function getSubpaths(samplesUv, options = {}) {
   const subpaths = buildTracePath({ ...OPTIONS, samplesUv, ...options })
     .split('M')
     .slice(1);
@@ -38,7 +38,7 @@ test('the highest and lowest samples survive decimation', () => {
 
   fc.assert(
     fc.property(arbitrarySamples, (samplesUv) => {
-      expect(extent(traceSamples(samplesUv)[0], ({ y }) => -y)).toEqual(extent(samplesUv));
+      expect(extent(getSubpaths(samplesUv)[0], ({ y }) => -y)).toEqual(extent(samplesUv));
     }),
     { seed: 1 },
   );
@@ -47,17 +47,17 @@ test('the highest and lowest samples survive decimation', () => {
 test('a one-sample spike keeps its time and amplitude', () => {
   const samplesUv = new Float32Array(1000).fill(900, 437, 438);
 
-  expect(traceSamples(samplesUv)[0]).toContainEqual({ x: 437, y: -900 });
+  expect(getSubpaths(samplesUv)[0]).toContainEqual({ x: 437, y: -900 });
 });
 
 test('noise takes at most two points a column', () => {
   const samplesUv = Array.from({ length: 1000 }, (_, index) => (index % 2) * 500);
 
-  expect(traceSamples(samplesUv)[0].length).toBeLessThanOrEqual(2 * 100 + 2);
+  expect(getSubpaths(samplesUv)[0].length).toBeLessThanOrEqual(2 * 100 + 2);
 });
 
 test('missing samples leave a gap', () => {
-  const [before, after] = traceSamples(new Float32Array(1000).fill(NaN, 400, 600));
+  const [before, after] = getSubpaths(new Float32Array(1000).fill(NaN, 400, 600));
 
   expect(before.at(-1).x).toBeLessThan(400);
   expect(after[0].x).toBe(600);
@@ -66,14 +66,14 @@ test('missing samples leave a gap', () => {
 test('adjacent windows meet in one sample', () => {
   const samplesUv = Array.from({ length: 2000 }, (_, index) => 300 * Math.sin(index / 37));
 
-  const [first] = traceSamples(samplesUv);
-  const [second] = traceSamples(samplesUv, { fromS: 1, toS: 2 });
+  const [first] = getSubpaths(samplesUv);
+  const [second] = getSubpaths(samplesUv, { fromS: 1, toS: 2 });
 
   expect(first.at(-1)).toEqual({ x: 1000, y: second[0].y });
 });
 
 test('an artefact saturates at the bounds', () => {
-  const [points] = traceSamples([0, 5000, -5000, 0], { minY: -100, maxY: 200 });
+  const [points] = getSubpaths([0, 5000, -5000, 0], { minY: -100, maxY: 200 });
 
   expect(extent(points, ({ y }) => y)).toEqual([-100, 200]);
 });

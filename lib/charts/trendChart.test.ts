@@ -1,9 +1,9 @@
 import { pairs, range } from 'd3-array';
+import { millisecondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
 
 import { DEFAULT_THRESHOLDS } from '@/lib/measures/thresholds';
 import { getTrendTimeRange } from '@/lib/trends/timeRange';
-import { DAY_MS } from '@/tests/support/reports/recordings';
 
 import { layoutTrendChart } from './trendChart';
 
@@ -14,7 +14,12 @@ function createReading(day, value, { rangeSide = null, ...recording } = {}) {
   return {
     value,
     rangeSide,
-    recording: { startedAt: START + day * DAY_MS, quality: 'good', edited: false, ...recording },
+    recording: {
+      startedAt: START + day * millisecondsInDay,
+      quality: 'good',
+      edited: false,
+      ...recording,
+    },
   };
 }
 
@@ -83,20 +88,30 @@ test('the value axis has at least two ticks', () => {
   });
 });
 
-test('note markers never overlap, and number every note once', () => {
-  assertForAnyReadings((readings) => {
+describe('with a note on every reading', () => {
+  function getNoteMarkers(readings) {
     const notes = readings.map(({ recording }, index) => ({ number: index + 1, recording }));
+    return layoutReadings(readings, { notes }).noteMarkers;
+  }
 
-    const { noteMarkers } = layoutReadings(readings, { notes });
-
-    expect(
-      pairs(noteMarkers).filter(
+  test('the note markers never overlap', () => {
+    assertForAnyReadings((readings) => {
+      const overlappingPairs = pairs(getNoteMarkers(readings)).filter(
         ([left, right]) => left.x + left.width / 2 > right.x - right.width / 2,
-      ),
-    ).toEqual([]);
-    expect(
-      noteMarkers.flatMap(({ firstNumber, lastNumber }) => range(firstNumber, lastNumber + 1)),
-    ).toEqual(range(1, notes.length + 1));
+      );
+
+      expect(overlappingPairs).toEqual([]);
+    });
+  });
+
+  test('the note markers number every note once', () => {
+    assertForAnyReadings((readings) => {
+      const numbers = getNoteMarkers(readings).flatMap(({ firstNumber, lastNumber }) =>
+        range(firstNumber, lastNumber + 1),
+      );
+
+      expect(numbers).toEqual(range(1, readings.length + 1));
+    });
   });
 });
 

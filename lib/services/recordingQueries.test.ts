@@ -1,14 +1,7 @@
 import { NO_FILTERS } from '@/lib/trends/periods';
-import { createEcgFixture, createImportedHistory } from '@/tests/support/dependencies';
+import { createEcgAt, createEcgFixture, createImportedHistory } from '@/tests/support/dependencies';
 
 import { listRecordingPage, listRecordingSummaries } from './recordingQueries';
-
-function createFixtureAt(localTime, options) {
-  return createEcgFixture({
-    ...options,
-    header: { externalId: localTime, startedAt: new Date(localTime).getTime() },
-  });
-}
 
 test('pages hold each recording once when start times are equal', async () => {
   const { dependencies, recordingIds } = await createImportedHistory(
@@ -26,8 +19,8 @@ test('pages hold each recording once when start times are equal', async () => {
 
 test('the last 7 days start at local midnight', async () => {
   const { dependencies, recordingId } = await createImportedHistory([
-    createFixtureAt('2027-01-02T00:00'),
-    createFixtureAt('2027-01-01T23:59'),
+    createEcgAt('2027-01-02T00:00'),
+    createEcgAt('2027-01-01T23:59'),
   ]);
 
   const summaries = await listRecordingSummaries(dependencies, { ...NO_FILTERS, dates: '7d' });
@@ -37,8 +30,8 @@ test('the last 7 days start at local midnight', async () => {
 
 test('filters by out of range', async () => {
   const { dependencies, recordingId } = await createImportedHistory([
-    createFixtureAt('2027-01-02T08:00', { qtMs: 500 }),
-    createFixtureAt('2027-01-01T08:00'),
+    createEcgAt('2027-01-02T08:00', { qtMs: 500 }),
+    createEcgAt('2027-01-01T08:00'),
   ]);
 
   const summaries = await listRecordingSummaries(dependencies, {

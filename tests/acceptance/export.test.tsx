@@ -1,6 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { upsertSealedSamples } from '@/lib/db/samples';
+import { damageSamples } from '@/dev/scenarios/faults';
 import { updateProfile } from '@/lib/services/profile';
 
 import {
@@ -10,15 +10,10 @@ import {
   type TestDependencies,
 } from '../support/dependencies';
 import { createDailyHistory, readExportedText } from '../support/exports';
-import { pressButton, renderApp, waitForIdle } from '../support/renderApp';
+import { pressButton, pressControl, renderApp, waitForIdle } from '../support/renderApp';
 import { getReportText } from '../support/reports/render';
 
-async function pressControl(role: 'radio' | 'checkbox' | 'switch', name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await waitForIdle();
-}
-
-async function createAndShare(dependencies: TestDependencies) {
+async function shareExport(dependencies: TestDependencies) {
   await pressButton(/Create and share/);
   return readExportedText(dependencies, dependencies.shareSheet.sharedFiles.at(-1)!);
 }
@@ -43,7 +38,7 @@ test('check 8: JSON of "out of range only" holds exactly the matching recordings
   await pressControl('radio', /Filtered/);
   await pressControl('checkbox', 'Out of range');
   await pressControl('radio', 'JSON');
-  const { recordings } = JSON.parse(await createAndShare(dependencies));
+  const { recordings } = JSON.parse(await shareExport(dependencies));
 
   expect(recordings).toMatchObject([
     { id: recordingIds[3], analysis: { qtMs: 470 } },
@@ -56,9 +51,9 @@ test('check 9: the trend PDF shows the name and date of birth only with PHI on',
   await renderApp(dependencies, '/trends');
   await pressButton('Export trend PDF');
 
-  const textWithoutPhi = getReportText({ html: await createAndShare(dependencies) });
+  const textWithoutPhi = getReportText({ html: await shareExport(dependencies) });
   await pressControl('switch', /Personal details/);
-  const textWithPhi = getReportText({ html: await createAndShare(dependencies) });
+  const textWithPhi = getReportText({ html: await shareExport(dependencies) });
 
   expect(textWithoutPhi).toContain('ECG trend report');
   expect(textWithoutPhi).not.toMatch(/Maria|Keller|1971/);
@@ -149,9 +144,7 @@ test('a full disk is named, and Retry shares the file', async () => {
 
 test('a damaged trace is reported before the file is shared', async () => {
   const { dependencies, recordingId } = await createDailyHistory(1);
-  await dependencies.database.runQuery((sql) =>
-    upsertSealedSamples(sql, recordingId, new Uint8Array(64)),
-  );
+  await damageSamples(dependencies, recordingId);
   await renderApp(dependencies, `/export?recordingId=${recordingId}`);
   await pressButton(/Create and share/);
   expect(screen.getByText('1 recording has a damaged trace')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-import { upsertSealedSamples } from '@/lib/db/samples';
+import { damageSamples } from '@/dev/scenarios/faults';
 import { AUTOSAVE_DELAY_MS } from '@/lib/hooks/useNotesAutosave';
 import { countUnreadAlerts } from '@/lib/services/alerts';
 import { getRecordingDetail } from '@/lib/services/recordingQueries';
@@ -123,9 +123,7 @@ describe('Signal', () => {
 
   test('reports damaged samples while Template keeps working', async () => {
     const { dependencies, recordingId, path } = await importRecording();
-    await dependencies.database.runTransaction((sql) =>
-      upsertSealedSamples(sql, recordingId, new Uint8Array(64)),
-    );
+    await damageSamples(dependencies, recordingId);
     await renderApp(dependencies, path);
     expect(screen.getByText('The trace cannot be shown')).toBeOnTheScreen();
 

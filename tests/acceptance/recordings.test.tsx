@@ -7,9 +7,14 @@ import { saveThresholds } from '@/lib/services/thresholds';
 import { setRecordingFilters } from '@/lib/stores/recordingFilters';
 import { NO_FILTERS } from '@/lib/trends/periods';
 
-import { createEcgFixture, createImportedHistory, setQtMs } from '../support/dependencies';
+import {
+  createEcgAt,
+  createEcgFixture,
+  createImportedHistory,
+  setQtMs,
+} from '../support/dependencies';
 import { getRowLabels, mockAppState } from '../support/recordingsScreen';
-import { pressButton, renderApp, waitForIdle } from '../support/renderApp';
+import { pressButton, pressControl, renderApp, waitForIdle } from '../support/renderApp';
 
 beforeEach(() => setRecordingFilters(NO_FILTERS));
 
@@ -110,18 +115,10 @@ describe('list', () => {
 describe('filters', () => {
   const ALL_DAYS = ['8 Jan', '5 Jan', '31 Dec', '20 Nov'];
 
-  function createEcgAt(localTime: string, qtMs = 400) {
-    const header = { externalId: localTime, startedAt: new Date(localTime).getTime() };
-    return createEcgFixture({ hrBpm: 60, qtMs, header });
-  }
+  const LONG_QT = { hrBpm: 60, qtMs: 490 };
 
   function getRowDays() {
     return getRowLabels().map((label) => label.match(/\d+ \w{3}/)?.[0]);
-  }
-
-  async function pressControl(role: string, name: string | RegExp) {
-    fireEvent.press(screen.getByRole(role, { name }));
-    await waitForIdle();
   }
 
   async function pickDate(rowName: RegExp, localTime: string) {
@@ -133,8 +130,8 @@ describe('filters', () => {
   async function renderHistory() {
     const { dependencies } = await createImportedHistory([
       createEcgAt('2027-01-08T08:00'),
-      createEcgAt('2026-12-31T00:10', 490),
-      createEcgAt('2026-11-20T08:00', 490),
+      createEcgAt('2026-12-31T00:10', LONG_QT),
+      createEcgAt('2026-11-20T08:00', LONG_QT),
     ]);
     const { header, generateSamples } = createEcgAt('2027-01-05T23:50');
     const loadSamples = async () => ({ samplesUv: generateSamples() });

@@ -16,7 +16,7 @@ import {
   setQtMs,
   TEST_NOW,
 } from '../support/dependencies';
-import { pressButton, renderApp, waitForIdle } from '../support/renderApp';
+import { confirmAction, pressButton, renderApp, waitForIdle } from '../support/renderApp';
 
 async function selectOption(name: string | RegExp) {
   fireEvent.press(screen.getAllByRole('radio', { name }).at(-1));
@@ -173,9 +173,7 @@ describe('Apple Health', () => {
     const { dependencies } = await createImportedHistory();
     await renderApp(dependencies, '/settings/health');
 
-    await pressButton('Disconnect');
-    fireEvent.press(screen.getAllByRole('button', { name: 'Disconnect' }).at(-1));
-    await waitForIdle();
+    await confirmAction('Disconnect');
 
     expect(screen.getByText('Not connected')).toBeOnTheScreen();
     expect(await countRecordings(dependencies, NO_FILTERS)).toBe(1);

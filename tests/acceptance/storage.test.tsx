@@ -1,7 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { createImportedHistory } from '../support/dependencies';
-import { pressButton, renderApp, waitForIdle } from '../support/renderApp';
+import { confirmAction, pressButton, renderApp } from '../support/renderApp';
 
 test('offers Retry while the key store throws, and opens once it answers', async () => {
   const { dependencies } = await createImportedHistory();
@@ -20,9 +20,7 @@ test('starts again after a confirmation when the key is gone', async () => {
   await renderApp(dependencies);
   expect(screen.getByText('The key to your data is missing')).toBeOnTheScreen();
 
-  await pressButton('Start again');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Start again' }).at(-1));
-  await waitForIdle();
+  await confirmAction('Start again');
 
   expect(screen.getByRole('button', { name: 'Recordings' })).toBeOnTheScreen();
 });

@@ -3,10 +3,10 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { saveNotes } from '@/lib/services/notes';
+import { createDatedEcg , createImportedHistory, createTestDependencies, setQtMs } from '@/tests/support/dependencies';
 import type { PlatformDependencies } from '@/types/dependencies';
 
-import { createImportedHistory, createTestDependencies, setQtMs } from '../support/dependencies';
-import { createDailyHistory, createDatedEcg } from '../support/exports';
+import { createDailyHistory } from '../support/exports';
 import { fireLayoutEvents, pressButton, renderApp, waitForIdle } from '../support/renderApp';
 
 async function renderTrends(dependencies: PlatformDependencies) {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, testRouter } from 'expo-router/testing-library';
+import { act, screen, testRouter } from 'expo-router/testing-library';
 
 import { createMemoryCloud } from '@/dev/standIns/cloud';
 import { createFakeAuthBrowser, createFakeWithingsApi } from '@/dev/standIns/withingsApi';
@@ -7,7 +7,13 @@ import { connectWithings } from '@/lib/services/withings/connectWithings';
 import { WithingsError } from '@/lib/services/withings/withingsError';
 
 import { createTestDependencies, TEST_NOW } from '../support/dependencies';
-import { pressButton, renderApp, waitForIdle } from '../support/renderApp';
+import {
+  advanceTime,
+  confirmAction,
+  pressButton,
+  renderApp,
+  waitForIdle,
+} from '../support/renderApp';
 
 const SCREEN_PATH = '/settings/withings';
 
@@ -27,12 +33,6 @@ async function createConnectedInstall() {
 
 function failNextSync({ cloud }, reason) {
   jest.spyOn(cloud.withings, 'listHeaders').mockRejectedValueOnce(new WithingsError(reason));
-}
-
-async function confirmDisconnect() {
-  await pressButton('Disconnect');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Disconnect' }).at(-1));
-  await waitForIdle();
 }
 
 test('check 10: in airplane mode a detail opens, a PDF exports and the Withings sync shows the offline banner', async () => {
@@ -136,8 +136,7 @@ describe('syncing', () => {
     await renderApp(dependencies, SCREEN_PATH);
     expect(screen.getByText(/Withings is busy/)).toBeOnTheScreen();
 
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
-    await waitForIdle();
+    await advanceTime(60_000);
 
     expect(screen.getByText('2 new ECGs imported')).toBeOnTheScreen();
   });
@@ -157,7 +156,7 @@ describe('disconnecting', () => {
   test('offers to connect again', async () => {
     await renderApp(await createConnectedInstall(), SCREEN_PATH);
 
-    await confirmDisconnect();
+    await confirmAction('Disconnect');
 
     expect(screen.getByRole('button', { name: 'Connect Withings' })).toBeOnTheScreen();
   });
@@ -169,7 +168,7 @@ describe('disconnecting', () => {
       .mockRejectedValue(new WithingsError('unavailable'));
     await renderApp(dependencies, SCREEN_PATH);
 
-    await confirmDisconnect();
+    await confirmAction('Disconnect');
 
     expect(screen.getByText(/Could not disconnect/)).toBeOnTheScreen();
     expect(screen.getByText('Connected')).toBeOnTheScreen();

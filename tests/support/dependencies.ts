@@ -1,3 +1,5 @@
+import { subDays } from 'date-fns/subDays';
+
 import { type EcgOptions, DEFAULT_ECG_OPTIONS, generateEcg } from '@/dev/ecg/generateEcg';
 import { createNodeDependencies } from '@/dev/node/nodeDependencies';
 import { completeFirstRun } from '@/dev/scenarios/seed';
@@ -27,6 +29,18 @@ export function createEcgFixture(
     },
     generateSamples: () => generateEcg(ecgOptions).samplesUv,
   };
+}
+
+/** Returns a synthetic recording made at 10:00, `daysAgo` days before `TEST_NOW`. */
+export function createDatedEcg(daysAgo: number, options: Partial<EcgOptions> = {}) {
+  const startedAt = subDays(TEST_NOW, daysAgo).getTime();
+  return createEcgFixture({ seed: daysAgo + 1, ...options, header: { startedAt } });
+}
+
+/** Returns a synthetic recording made at `localTime`, such as `2027-01-02T08:00`. */
+export function createEcgAt(localTime: string, options: Partial<EcgOptions> = {}) {
+  const header = { externalId: localTime, startedAt: new Date(localTime).getTime() };
+  return createEcgFixture({ ...options, header });
 }
 
 /** Returns a fresh install. Set `clock.now` to move the time. */

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -6,7 +6,7 @@ import { layoutTemplateEditor } from '@/lib/charts/templateEditor';
 import type { Analysis, MarkerName } from '@/types/analysis';
 
 import { createEcgFixture, createImportedHistory, getAnalysis } from './dependencies';
-import { fireLayoutEvents, renderApp, waitForIdle } from './renderApp';
+import { fireLayoutEvents, pressControl, renderApp, waitForIdle } from './renderApp';
 
 /** The size that `fireLayoutEvents` reports. */
 const CHART_SIZE = { width: 390, height: 600 };
@@ -25,8 +25,7 @@ export async function openRecording(options?: Parameters<typeof createEcgFixture
 }
 
 export async function selectTab(name: string) {
-  fireEvent.press(screen.getByRole('tab', { name }));
-  await waitForIdle();
+  await pressControl('tab', name);
   fireLayoutEvents();
   await waitForIdle();
 }

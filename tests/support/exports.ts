@@ -1,26 +1,17 @@
 import { range } from 'd3-array';
-import { subDays } from 'date-fns/subDays';
 
+import { PERSON } from '@/dev/scenarios/seed';
 import { DEFAULT_PRIVACY_OPTIONS } from '@/lib/reports/privacy';
 import type { ExportRequest } from '@/lib/services/export/types';
 import { updateProfile } from '@/lib/services/profile';
 import type { ExportedFile } from '@/types/files';
 
 import {
+  createDatedEcg,
   createEcgFixture,
   createImportedHistory,
-  TEST_NOW,
   type TestDependencies,
 } from './dependencies';
-
-/** Returns an in-range recording made at 10:00, `daysAgo` days before `TEST_NOW`. */
-export function createDatedEcg(
-  daysAgo: number,
-  options: Parameters<typeof createEcgFixture>[0] = {},
-) {
-  const startedAt = subDays(TEST_NOW, daysAgo).getTime();
-  return createEcgFixture({ seed: daysAgo + 1, ...options, header: { startedAt } });
-}
 
 /** Returns an install with a profile and one recording a day. The ids are newest first. */
 export async function createDailyHistory(
@@ -30,11 +21,7 @@ export async function createDailyHistory(
   const history = await createImportedHistory(
     range(count).map((daysAgo) => createDatedEcg(daysAgo, options)),
   );
-  await updateProfile(history.dependencies, {
-    name: 'Maria Keller',
-    dateOfBirth: '1971-04-12',
-    sex: 'female',
-  });
+  await updateProfile(history.dependencies, PERSON);
   // Base64 font data could contain any short text that a test expects to be absent.
   history.dependencies.loadReportFonts = async () => ({ regular: '', semiBold: '', bold: '' });
   return history;

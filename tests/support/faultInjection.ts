@@ -10,14 +10,14 @@ export async function injectWriteFailure(dependencies: ServiceDependencies, writ
   const connection = await getConnection(dependencies);
   const { executeScript, runStatement } = connection;
   const fault = {
-    wasHit: false,
+    wasTriggered: false,
     remove: () => Object.assign(connection, { executeScript, runStatement }),
   };
   let writeCount = 0;
 
   function countWrite() {
     if (writeCount++ !== writeIndex) return;
-    fault.wasHit = true;
+    fault.wasTriggered = true;
     throw new Error('database or disk is full');
   }
 
@@ -64,10 +64,10 @@ export async function failEachWrite<Context extends { dependencies: ServiceDepen
     const context = await setUp();
     const fault = await injectWriteFailure(context.dependencies, writeIndex);
     await runOperation(context).catch((error) => {
-      if (!fault.wasHit) throw error;
+      if (!fault.wasTriggered) throw error;
     });
     fault.remove();
-    if (!fault.wasHit) return writeIndex;
+    if (!fault.wasTriggered) return writeIndex;
     await verifyState(context);
   }
 }

@@ -20,6 +20,11 @@ export async function waitForIdle() {
   }
 }
 
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  await waitForIdle();
+}
+
 /** Renders the real routes with `dependencies` and waits until the app is idle. */
 export async function renderApp(dependencies: PlatformDependencies, initialUrl = '/') {
   const appDependencies = { ...dependencies, DatePicker };
@@ -35,6 +40,21 @@ export async function renderApp(dependencies: PlatformDependencies, initialUrl =
 
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
+  await waitForIdle();
+}
+
+export async function pressControl(
+  role: 'checkbox' | 'radio' | 'switch' | 'tab',
+  name: string | RegExp,
+) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await waitForIdle();
+}
+
+/** Presses the button `name`, and then the button of the same name in the dialog that it opens. */
+export async function confirmAction(name: string) {
+  await pressButton(name);
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
   await waitForIdle();
 }
 

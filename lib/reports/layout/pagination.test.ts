@@ -57,12 +57,12 @@ test('a table without rows is left out', () => {
 });
 
 test('a row that is taller than a page continues on the next', () => {
-  const split = (availablePt) => [
+  const splitRow = (availablePt) => [
     createRow('start', availablePt),
     createRow('end', 150 - availablePt),
   ];
 
-  expect(listPageTexts([createTable([{ ...createRow('whole', 150), split }])])).toEqual([
+  expect(listPageTexts([createTable([{ ...createRow('whole', 150), split: splitRow }])])).toEqual([
     '[start]',
     '[end]',
   ]);

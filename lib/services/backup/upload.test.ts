@@ -1,6 +1,6 @@
+import { damageSamples } from '@/dev/scenarios/faults';
 import { getRecordingPath } from '@/lib/backup/format';
 import { enqueueChange } from '@/lib/backup/queue';
-import { upsertSealedSamples } from '@/lib/db/samples';
 import { createMemoryAccount } from '@/tests/support/backup/memoryAccount';
 import {
   countPendingChanges,
@@ -72,9 +72,7 @@ test('damaged local samples are replaced from the backup instead of overwriting 
   const { phone, recordingId, restoreNewPhone } = await createMemoryAccount();
   await saveNotes(phone, { recordingId, notes: NOTES });
   const expected = await readUserData(phone);
-  await phone.database.runTransaction((sql) =>
-    upsertSealedSamples(sql, recordingId, new Uint8Array(64)),
-  );
+  await damageSamples(phone, recordingId);
 
   await syncBackup(phone);
 

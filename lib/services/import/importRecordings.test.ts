@@ -3,6 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { createRandom } from '@/dev/ecg/random';
 import { NO_FILTERS } from '@/lib/trends/periods';
 import {
+  createDatedEcg,
   createEcgFixture,
   createImportedHistory,
   createTestDependencies,
@@ -16,13 +17,6 @@ import { connectHealthStore, disconnectHealthStore, getHealthStatus } from '../h
 import { countRecordings, getRecordingDetail, listRecordingSummaries } from '../recordingQueries';
 import { loadSamples } from '../samples';
 import { importRecordings } from './importRecordings';
-
-function createDatedFixture(ageInDays) {
-  return createEcgFixture({
-    seed: ageInDays,
-    header: { startedAt: subDays(TEST_NOW, ageInDays).getTime() },
-  });
-}
 
 test('stores the samples unfiltered', async () => {
   const fixture = createEcgFixture();
@@ -50,17 +44,17 @@ test('gives a recording the same id on two phones', async () => {
 
 test('imports newest first', async () => {
   const { dependencies, recordingId } = await createImportedHistory(
-    [3, 1, 2].map(createDatedFixture),
+    [3, 1, 2].map((daysAgo) => createDatedEcg(daysAgo)),
   );
 
   const { recording } = await getRecordingDetail(dependencies, recordingId);
 
-  expect(recording.externalId).toBe('ecg-1');
+  expect(recording.startedAt).toBe(subDays(TEST_NOW, 1).getTime());
 });
 
 test('reports progress after each recording', async () => {
   const dependencies = await createTestDependencies({
-    healthRecordings: [1, 2].map(createDatedFixture),
+    healthRecordings: [1, 2].map((daysAgo) => createDatedEcg(daysAgo)),
   });
   const onProgress = jest.fn();
 
@@ -97,13 +91,13 @@ test('imports a recording once when two imports overlap', async () => {
 test('imports noise and a flat line as unreadable rows with no alert, between good recordings', async () => {
   const random = createRandom(1);
   const { dependencies } = await createImportedHistory([
-    createDatedFixture(4),
+    createDatedEcg(4),
     {
-      ...createDatedFixture(3),
+      ...createDatedEcg(3),
       generateSamples: () => Float32Array.from({ length: 15_360 }, () => 200 * random.drawNormal()),
     },
-    { ...createDatedFixture(2), generateSamples: () => new Float32Array(15_360) },
-    createDatedFixture(1),
+    { ...createDatedEcg(2), generateSamples: () => new Float32Array(15_360) },
+    createDatedEcg(1),
   ]);
 
   const summaries = await listRecordingSummaries(dependencies, NO_FILTERS);
@@ -140,7 +134,7 @@ test.each([
 
 test('continues after a failed download', async () => {
   const dependencies = await createTestDependencies({
-    healthRecordings: [1, 2].map(createDatedFixture),
+    healthRecordings: [1, 2].map((daysAgo) => createDatedEcg(daysAgo)),
   });
   jest.spyOn(dependencies.healthStore, 'loadSamples').mockRejectedValueOnce(new Error('locked'));
 
@@ -151,7 +145,7 @@ test('continues after a failed download', async () => {
 
 test('retries an old recording on foreground until the first import has completed', async () => {
   const dependencies = await createTestDependencies({
-    healthRecordings: [createDatedFixture(200)],
+    healthRecordings: [createDatedEcg(200)],
   });
   jest.spyOn(dependencies.healthStore, 'loadSamples').mockRejectedValueOnce(new Error('locked'));
   await importRecordings(dependencies, { trigger: 'foreground' });
@@ -169,7 +163,7 @@ test('reports a source that cannot be listed', async () => {
 });
 
 test('imports a late arrival once, at the refresh after its first write failed', async () => {
-  const { dependencies } = await createImportedHistory([createDatedFixture(1)]);
+  const { dependencies } = await createImportedHistory([createDatedEcg(1)]);
   dependencies.clock.now += 5 * 60_000;
   dependencies.healthStore.recordings.push(
     createEcgFixture({ seed: 9, header: { startedAt: TEST_NOW - 3_600_000 } }),
@@ -202,7 +196,7 @@ test.each([
   'imports the whole history when a %s permission is granted later',
   async (permission, expectedAccess) => {
     const dependencies = await createTestDependencies({
-      healthRecordings: [1, 200].map(createDatedFixture),
+      healthRecordings: [1, 200].map((daysAgo) => createDatedEcg(daysAgo)),
     });
     dependencies.healthStore.permission = permission;
     await connectHealthStore(dependencies);

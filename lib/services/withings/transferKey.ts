@@ -2,7 +2,7 @@ import { hex } from '@scure/base';
 
 import type { ServiceDependencies } from '@/types/dependencies';
 
-// Signing in replaces the anonymous user for good. The transfer key proves to the server that this
+// Signing in discards the anonymous user. The transfer key proves to the server that this
 // phone created that user's link. It exists only while an anonymous user may own a link.
 
 const KEY_NAME = 'withingsTransferKey';

@@ -68,10 +68,15 @@ test('the numbers in a table can be copied as text', async () => {
   expect(pages[0].text).toContain('QTc Fridericia ms ↑ 470 410 +60 415 400 – 470 350 – 460 1 of 4');
 });
 
-test('embeds Inter and draws no bitmap', async () => {
-  const { bytes, firstPage } = await printCase(renderTrend, TYPICAL_CASE);
+test('embeds Inter', async () => {
+  const { bytes } = await printCase(renderTrend, TYPICAL_CASE);
 
   expect(Buffer.from(bytes).toString('latin1')).toMatch(/\/FontName \/\w+\+Inter-Regular/);
+});
+
+test('draws no bitmap', async () => {
+  const { firstPage } = await printCase(renderTrend, TYPICAL_CASE);
+
   expect(firstPage.imageCount).toBe(0);
 });
 

@@ -1,3 +1,4 @@
+import { PERSON } from '@/dev/scenarios/seed';
 import { getAccountStatus } from '@/lib/services/account/accountStatus';
 import { signIn, signOut, signUp } from '@/lib/services/account/authentication';
 import { deleteCloudData } from '@/lib/services/account/deleteCloudData';
@@ -16,7 +17,6 @@ import {
   listVisibleIds,
   NOTES,
   PASSWORD,
-  PERSON,
   readUserData,
   runBeforeNextCommit,
   setQtcMax,

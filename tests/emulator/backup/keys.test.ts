@@ -1,3 +1,4 @@
+import { PERSON } from '@/dev/scenarios/seed';
 import { createRecoveryCode } from '@/lib/backup/recoveryCode';
 import { getAccountStatus } from '@/lib/services/account/accountStatus';
 import { signIn, signOut } from '@/lib/services/account/authentication';
@@ -11,7 +12,6 @@ import {
   createBackedUpAccount,
   createPhone,
   listVisibleIds,
-  PERSON,
   runBeforeNextCommit,
 } from '../../support/backup/phone';
 import { createEcgFixture } from '../../support/dependencies';

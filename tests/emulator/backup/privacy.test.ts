@@ -8,7 +8,7 @@ import { createBackedUpAccount, editEverything, PASSWORD } from '../../support/b
 import { createEmulatorCloud } from '../../support/emulatorCloud';
 
 /** Returns `json` followed by the decoded form of each base64 string in it. */
-function revealText(json: string) {
+function appendDecodedBase64(json: string) {
   const encodedStrings = json.match(/[A-Za-z0-9+/]{16,}/g) ?? [];
   return [json, ...encodedStrings.map((text) => Buffer.from(text, 'base64').toString())].join();
 }
@@ -23,7 +23,7 @@ test('Firestore holds no readable name, birth date, note or measured value', asy
 
   const documents = await listServerDocuments(uid);
   expect(documents).toHaveLength(4);
-  expect(revealText(JSON.stringify(documents))).not.toMatch(PRIVATE_TEXT);
+  expect(appendDecodedBase64(JSON.stringify(documents))).not.toMatch(PRIVATE_TEXT);
 });
 
 test('Firestore holds no readable samples', async () => {
@@ -43,7 +43,7 @@ test('AsyncStorage holds ids but no health data, key, password or recovery code'
 
   await editEverything(phone, recordingId);
 
-  const storedText = revealText([...phone.keyValueStore.items].join());
+  const storedText = appendDecodedBase64([...phone.keyValueStore.items].join());
   expect(storedText).toContain(recordingId);
   expect(storedText).not.toMatch(PRIVATE_TEXT);
   for (const secret of [PASSWORD, recoveryCode, Buffer.from(key).toString('hex')]) {

@@ -1,3 +1,6 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { PERSON } from '@/dev/scenarios/seed';
 import { syncBackup } from '@/lib/services/backup/syncBackup';
 import {
   deleteRecording,
@@ -18,7 +21,6 @@ import {
   getNotes,
   listVisibleIds,
   NOTES,
-  PERSON,
   purgeRecording,
   readUserData,
   runBeforeNextCommit,
@@ -27,13 +29,11 @@ import {
 import { createEcgFixture, getAnalysis, setQtMs } from '../../support/dependencies';
 import { createEmulatorCloud } from '../../support/emulatorCloud';
 
-const MINUTE_MS = 60_000;
-
 /** Both phones hold the recording. The clock of `laterPhone` is a minute ahead. */
 async function createTwoPhones() {
   const account = await createBackedUpAccount(createEmulatorCloud);
   const laterPhone = await account.restoreNewPhone();
-  laterPhone.clock.now += MINUTE_MS;
+  laterPhone.clock.now += millisecondsInMinute;
   return { ...account, laterPhone };
 }
 

@@ -1,11 +1,8 @@
 import { updateDoc } from 'firebase/firestore/lite';
 
+import { RETURN_URL } from '@/dev/standIns/withingsApi';
 import { createFunctionsClient, getServerDocument } from '@/tests/support/withings/functionsClient';
-import {
-  createMockAccount,
-  getRedirectUrl,
-  RETURN_URL,
-} from '@/tests/support/withings/mockAccount';
+import { createMockAccount, getRedirectUrl } from '@/tests/support/withings/mockAccount';
 
 let client;
 let account;

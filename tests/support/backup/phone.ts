@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import { range } from 'd3-array';
 
+import { PERSON } from '@/dev/scenarios/seed';
 import type { FakeEcg } from '@/dev/standIns/healthStore';
 import { countPendingEntries, readQueueHeader } from '@/lib/backup/queue';
 import { createRecoveryCode } from '@/lib/backup/recoveryCode';
@@ -24,7 +25,6 @@ import { createEcgFixture, createImportedHistory, setQtMs } from '../dependencie
 
 export const PASSWORD = 'correct horse battery';
 export const NOTES = 'Started sotalol 80 mg. Schwindel 😵';
-export const PERSON = { name: 'Maria Keller', dateOfBirth: '1971-04-12', sex: 'female' } as const;
 
 /** 1.2 MB of samples, which need two chunks. */
 export const CHUNKED_ECG = createEcgFixture({ seed: 99, durationS: 300, sampleRateHz: 1000 });

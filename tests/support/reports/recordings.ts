@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { renderBeatUv } from '@/dev/ecg/beatShape';
 import { DEFAULT_ECG_OPTIONS, type EcgOptions, generateEcg } from '@/dev/ecg/generateEcg';
 import { createRandom } from '@/dev/ecg/random';
@@ -9,7 +11,6 @@ import type { Thresholds } from '@/types/measures';
 import type { Recording, RecordingSummary } from '@/types/recording';
 
 export const NOW = new Date(2027, 0, 8, 17, 30).getTime();
-export const DAY_MS = 86_400_000;
 
 export interface RecordingOptions extends Partial<EcgOptions> {
   recording?: Partial<Recording>;
@@ -92,7 +93,7 @@ function createAnalysis(recordingId: string, ecg: EcgOptions, options: Recording
 /** The default is 60 bpm, at which QTc equals `qtMs` by both formulas. */
 export function createRecording(options: RecordingOptions = {}): TestRecording {
   const ecg = { ...DEFAULT_ECG_OPTIONS, hrBpm: 60, ...options };
-  const startedAt = Math.round(NOW - (options.daysAgo ?? 0) * DAY_MS);
+  const startedAt = Math.round(NOW - (options.daysAgo ?? 0) * millisecondsInDay);
   const recording: Recording = {
     id: `recording-${startedAt}`,
     source: 'healthstore',
@@ -142,7 +143,7 @@ export function createHistory(
   getOverrides: (index: number) => RecordingOptions | undefined = () => ({}),
 ): TestRecording[] {
   const random = createRandom(count);
-  const draw = (mean: number, deviation: number) =>
+  const drawInteger = (mean: number, deviation: number) =>
     Math.round(mean + deviation * random.drawNormal());
   const variants: Record<number, RecordingOptions> = {
     8: {
@@ -159,16 +160,16 @@ export function createHistory(
     33: { tAmplitudeUv: 0 },
   };
   return Array.from({ length: count }, (_, index) => {
-    const hrBpm = draw(68, 4);
-    const qtcMs = draw(420 + 44 * Math.max(0, 1 - (1.8 * index) / count), 5);
+    const hrBpm = drawInteger(68, 4);
+    const qtcMs = drawInteger(420 + 44 * Math.max(0, 1 - (1.8 * index) / count), 5);
     return createRecording({
-      seed: draw(1000, 100),
+      seed: drawInteger(1000, 100),
       daysAgo: (index * spanDays) / count + random.drawUniform(0, 0.01),
       hrBpm,
       qtMs: Math.round(qtcMs * Math.cbrt(60 / hrBpm)),
-      pMs: draw(102, 3),
-      prMs: draw(160, 3),
-      qrsMs: draw(92, 1.5),
+      pMs: drawInteger(102, 3),
+      prMs: drawInteger(160, 3),
+      qrsMs: drawInteger(92, 1.5),
       recording:
         index % 6 === 2 ? { source: 'withings', deviceClassification: 'afibNegative' } : {},
       ...variants[index % 40],

@@ -5,10 +5,11 @@ import { signInAnonymously } from 'firebase/auth';
 import { connectFirestoreEmulator, doc, getDoc, getFirestore } from 'firebase/firestore/lite';
 
 import { EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '@/dev/backend/address';
+import { RETURN_URL } from '@/dev/standIns/withingsApi';
 import { createWithingsApi } from '@/lib/firebase/withingsApi';
 
 import { createTestClients, getEmulatorPorts } from '../emulatorCloud';
-import { createMockAccount, type MockAccount, RETURN_URL } from './mockAccount';
+import { createMockAccount, type MockAccount } from './mockAccount';
 
 /** Returns the Firebase SDK clients of a new anonymous user. */
 export async function createFunctionsClient() {

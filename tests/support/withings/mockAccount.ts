@@ -2,8 +2,6 @@ import type { ControlRequest, ControlResponse } from '@/dev/withings/control';
 import { createHeartItems } from '@/dev/withings/recordings';
 import type { Operation } from '@/dev/withings/state';
 
-export const RETURN_URL = 'beatspan://withings-callback';
-
 async function sendControlRequest(request: ControlRequest): Promise<ControlResponse> {
   const url = `http://${process.env.WITHINGS_MOCK_HOST}/control`;
   return (await fetch(url, { method: 'POST', body: JSON.stringify(request) })).json();

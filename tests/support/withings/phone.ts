@@ -1,3 +1,4 @@
+import { RETURN_URL } from '@/dev/standIns/withingsApi';
 import { listRecordingSummaries } from '@/lib/services/recordingQueries';
 import { connectWithings } from '@/lib/services/withings/connectWithings';
 import { getWithingsStatus } from '@/lib/services/withings/withingsStatus';
@@ -6,7 +7,7 @@ import type { ServiceDependencies } from '@/types/dependencies';
 
 import { createTestDependencies } from '../dependencies';
 import { createEmulatorCloud } from '../emulatorCloud';
-import { createMockAccount, type MockAccount, RETURN_URL } from './mockAccount';
+import { createMockAccount, type MockAccount } from './mockAccount';
 
 /** Returns a signed-out install on the emulators, whose auth browser consents as `account`. */
 export async function createPhone(account: MockAccount) {
