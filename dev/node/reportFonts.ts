@@ -1,9 +1,10 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 
 import type { ReportFonts } from '@/types/files';
 
-function readFont(style: string): Promise<string> {
-  return readFile(
+/** Reads synchronously, so that a test under fake timers never waits for the disk. */
+function readFont(style: string): string {
+  return readFileSync(
     require.resolve(`@expo-google-fonts/inter/${style}/Inter_${style}.ttf`),
     'base64',
   );
@@ -11,8 +12,8 @@ function readFont(style: string): Promise<string> {
 
 export async function loadReportFonts(): Promise<ReportFonts> {
   return {
-    regular: await readFont('400Regular'),
-    semiBold: await readFont('600SemiBold'),
-    bold: await readFont('700Bold'),
+    regular: readFont('400Regular'),
+    semiBold: readFont('600SemiBold'),
+    bold: readFont('700Bold'),
   };
 }
