@@ -2,11 +2,17 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { TEXT_SIZES } from '@/lib/theme/typography';
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 import { z } from 'zod';
 
 import { launchChromium } from '../node/chromium';
-import { buildPreview, openPhonePage, OUTPUT_DIRECTORY, servePreview } from '../node/preview';
+import {
+  buildPreview,
+  emulatePhone,
+  openPhonePage,
+  OUTPUT_DIRECTORY,
+  servePreview,
+} from '../node/preview';
 import { SCREEN_STATES } from '../screenshots';
 import type { ScreenState } from '../screenshots/screenState';
 
@@ -17,10 +23,7 @@ const ANIMATION_DURATION_MS = 700;
 
 const optionsSchema = z.object({
   filter: z.string().default(''),
-  width: z.coerce
-    .number()
-    .pipe(z.literal([320, 390, 430]))
-    .default(390),
+  width: z.array(z.coerce.number().pipe(z.literal([320, 390, 430]))).default([390, 320]),
   locale: z.string().optional(),
   'text-scale': z.coerce.number().optional(),
   'skip-build': z.boolean().default(false),
@@ -33,7 +36,7 @@ function parseOptions(): Options {
   const { values } = parseArgs({
     options: {
       filter: text,
-      width: text,
+      width: { ...text, multiple: true },
       locale: text,
       'text-scale': text,
       'skip-build': { type: 'boolean' },
@@ -52,14 +55,22 @@ function createTextScaleCss(scale: number): string {
     .join('\n');
 }
 
+async function captureColorSchemes(page: Page, baseName: string): Promise<void> {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({ path: join(SCREENSHOT_DIRECTORY, `${baseName}-${colorScheme}.png`) });
+  }
+}
+
 async function captureState(
   browser: Browser,
   origin: string,
   state: ScreenState,
   options: Options,
 ): Promise<void> {
-  const { width, locale, 'text-scale': textScale } = options;
-  const page = await openPhonePage(browser, options);
+  const { width: widths, locale, 'text-scale': textScale } = options;
+  const page = await openPhonePage(browser, { width: widths[0], locale });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.on('pageerror', (error) => console.error(`${state.name}: ${error.stack}`));
   page.on('console', (message) => {
@@ -72,13 +83,10 @@ async function captureState(
     if (textScale) await page.addStyleTag({ content: createTextScaleCss(textScale) });
     await page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
     await state.reachState?.(page);
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      const nameParts = [state.name, width, locale, textScale && `x${textScale}`, colorScheme];
-      await page.screenshot({
-        path: join(SCREENSHOT_DIRECTORY, `${nameParts.filter(Boolean).join('-')}.png`),
-      });
+    for (const width of widths) {
+      await emulatePhone(page, width);
+      const nameParts = [state.name, width, locale, textScale && `x${textScale}`];
+      await captureColorSchemes(page, nameParts.filter(Boolean).join('-'));
     }
   } finally {
     await page.close();

@@ -53,21 +53,22 @@ export async function servePreview(): Promise<{ origin: string; close: () => voi
   return { origin: `http://${LOOPBACK_HOST}:${port}`, close: () => server.close() };
 }
 
+/** Gives `page` the size and safe areas of the phone that is `width` points wide. */
+export async function emulatePhone(page: Page, width: keyof typeof PHONES): Promise<void> {
+  const { height, insets } = PHONES[width];
+  await page.setViewportSize({ width, height });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
 /** Opens a page with a phone's size, touch screen and safe areas. */
 export async function openPhonePage(
   browser: Browser,
   { width = 390, locale = 'en-GB' }: PhoneOptions = {},
 ): Promise<Page> {
-  const { height, insets } = PHONES[width];
-  const page = await browser.newPage({
-    viewport: { width, height },
-    deviceScaleFactor: 2,
-    hasTouch: true,
-    locale,
-  });
+  const page = await browser.newPage({ deviceScaleFactor: 2, hasTouch: true, locale });
   // A development bundle connects to Metro, which a static preview does not have.
   await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await emulatePhone(page, width);
   return page;
 }
