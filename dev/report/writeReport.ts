@@ -60,7 +60,7 @@ export async function writeReport(options: ReportOptions): Promise<string> {
     language,
     privacy: { includePersonalDetails, includeNotes: false },
   };
-  const dependencies = await importInput(options.input, options.paper);
+  const dependencies = await importInput(options);
   await updateProfile(dependencies, options.personalDetails);
   const plan = await planExport(dependencies, request);
   if (!plan) throw new Error('the input holds no recording');

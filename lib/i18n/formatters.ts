@@ -1,3 +1,5 @@
+import { replaceNativeDigits } from './normalizeDigits';
+
 const DATE_STYLES = {
   /** 08:12 */
   time: { hour: 'numeric', minute: '2-digit' },
@@ -24,6 +26,9 @@ export type DateStyle = keyof typeof DATE_STYLES;
 /** Shown in place of a value that could not be measured. */
 export const MISSING_VALUE = '–';
 
+const ARABIC_DECIMAL_SEPARATOR = '\u066b';
+
+/** Every locale gets Western digits, like the translations, and the Gregorian calendar. */
 export interface Formatters {
   /** Returns `MISSING_VALUE` for `null`. Digits are not grouped: "1.050 ms" would be ambiguous. */
   formatNumber(value: number | null, fractionDigits?: number): string;
@@ -43,6 +48,11 @@ function getDateOptions(
     : { ...DATE_STYLES.time, hourCycle: 'h12' };
 }
 
+/** Hermes on iOS ignores the `numberingSystem` option, so the output is converted instead. */
+function convertToWesternDigits(text: string): string {
+  return replaceNativeDigits(text).replace(ARABIC_DECIMAL_SEPARATOR, '.');
+}
+
 /** Each `Intl` formatter is built once, because constructing one is slow on Hermes. */
 export function createFormatters(locale: string, uses24HourClock: boolean | null): Formatters {
   const numberFormats: Partial<Record<number, Intl.NumberFormat>> = {};
@@ -55,7 +65,7 @@ export function createFormatters(locale: string, uses24HourClock: boolean | null
       maximumFractionDigits: fractionDigits,
       useGrouping: false,
     });
-    return numberFormats[fractionDigits].format(value);
+    return convertToWesternDigits(numberFormats[fractionDigits].format(value));
   }
 
   function formatChange(value: number): string {
@@ -65,8 +75,11 @@ export function createFormatters(locale: string, uses24HourClock: boolean | null
   }
 
   function formatDate(timestamp: number, style: DateStyle): string {
-    dateFormats[style] ??= new Intl.DateTimeFormat(locale, getDateOptions(style, uses24HourClock));
-    return dateFormats[style].format(timestamp);
+    dateFormats[style] ??= new Intl.DateTimeFormat(locale, {
+      calendar: 'gregory',
+      ...getDateOptions(style, uses24HourClock),
+    });
+    return convertToWesternDigits(dateFormats[style].format(timestamp));
   }
 
   return { formatNumber, formatChange, formatDate };

@@ -18,14 +18,19 @@ export interface Localizer extends Formatters {
   t: TFunction;
 }
 
+/** Appends `regionCode`, unless `languageCode` names a region itself, as `pt-BR` does. */
+export function getLocale(languageCode: string, regionCode: string | null): string {
+  const hasRegion = /-[A-Z]{2}$/.test(languageCode);
+  return regionCode && !hasRegion ? `${languageCode}-${regionCode}` : languageCode;
+}
+
 /** Loads one language. An unsupported `languageCode` gives English. */
 export function createLocalizer(
   languageCode: string,
   { regionCode, uses24HourClock }: Pick<DeviceLocale, 'regionCode' | 'uses24HourClock'>,
 ): Localizer {
   const { code, isRtl = false, loadMessages } = findLanguage(languageCode) ?? ENGLISH;
-  const hasRegion = /-[A-Z]{2}$/.test(code);
-  const locale = regionCode && !hasRegion ? `${code}-${regionCode}` : code;
+  const locale = getLocale(code, regionCode);
   const instance = createInstance();
   void instance.init({
     lng: code,

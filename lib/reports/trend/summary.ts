@@ -170,6 +170,12 @@ function translateSentence({ localizer }: TrendModel, [key, values = {}]: Senten
   );
 }
 
+/** No space follows the full stop of Chinese and Japanese, whose glyph includes one. */
+function translateParagraph(model: TrendModel, sentences: Sentence[]): RichText {
+  const texts = sentences.map((sentence) => translateSentence(model, sentence));
+  return joinText(texts, texts[0].plainText.endsWith('。') ? '' : ' ');
+}
+
 /** Returns the bullet points of the analysis summary. They state facts and interpret none. */
 export function writeSummary(model: TrendModel): RichText[] {
   return [
@@ -181,10 +187,5 @@ export function writeSummary(model: TrendModel): RichText[] {
     describeWatchLabels(model),
   ]
     .filter((sentences) => sentences.length > 0)
-    .map((sentences) =>
-      joinText(
-        sentences.map((sentence) => translateSentence(model, sentence)),
-        ' ',
-      ),
-    );
+    .map((sentences) => translateParagraph(model, sentences));
 }
