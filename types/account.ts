@@ -42,8 +42,9 @@ export interface ActiveAccountStatus {
 }
 
 /**
- * `locked`: this phone lacks the account key. `consentRequired`: the local data was last backed up
- * to another account.
+ * `locked`: the user must enter the password, because this phone lacks the account key, Firebase
+ * has ended the session or a sign-in did not complete.
+ * `consentRequired`: the local data was last backed up to another account.
  */
 export interface PausedAccountStatus {
   state: 'locked' | 'consentRequired';

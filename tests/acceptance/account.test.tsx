@@ -19,8 +19,6 @@ import { createEcgFixture, createTestDependencies } from '../support/dependencie
 import { mockAppState, pullToRefresh } from '../support/recordingsScreen';
 import { pressButton, renderApp, waitForIdle } from '../support/renderApp';
 
-
-
 const OFFLINE_TEXT = 'Offline — will sync later';
 
 async function advanceTime(durationMs: number) {
@@ -176,6 +174,16 @@ describe('a refused upload', () => {
 
     expect(await countPendingChanges(phone)).toBe(0);
   });
+});
+
+test('Recordings says that the backup is paused when Firebase ends the session', async () => {
+  const { phone } = await createMemoryAccount();
+  await renderApp(phone);
+
+  await act(() => phone.cloud.auth.signOut());
+  await pressButton('Backup is paused');
+
+  expect(screen.getByRole('button', { name: 'Enter password' })).toBeOnTheScreen();
 });
 
 test('signing out keeps the recordings', async () => {

@@ -1,5 +1,4 @@
 import { countPendingEntries, readQueueHeader } from '@/lib/backup/queue';
-import { selectHasUserData } from '@/lib/db/recordingPayloads';
 import { selectRestoreState } from '@/lib/db/restores';
 import { NO_FILTERS } from '@/lib/trends/periods';
 import type { AccountStatus, ActiveAccountStatus } from '@/types/account';
@@ -7,23 +6,26 @@ import type { ServiceDependencies } from '@/types/dependencies';
 
 import { countRecordings } from '../recordingQueries';
 import { getAccount } from './currentAccount';
+import { isConsentRequired } from './isConsentRequired';
 import { loadLocalKey } from './localKey';
+import { loadSignInRecord } from './signInRecord';
 
 /** Reads only the phone, so it works offline. */
 export async function getAccountStatus(dependencies: ServiceDependencies): Promise<AccountStatus> {
   const { cloud, database, keyValueStore } = dependencies;
   if (!cloud) return { state: 'unavailable' };
   const account = await getAccount(dependencies);
-  if (!account) return { state: 'signedOut' };
+  const signInRecord = await loadSignInRecord(dependencies);
+  if (!account) {
+    return signInRecord ? { state: 'locked', email: signInRecord.email } : { state: 'signedOut' };
+  }
 
   const { uid, email } = account;
   const localKey = await loadLocalKey(dependencies, uid);
-  if (!localKey) return { state: 'locked', email };
-  const header = await readQueueHeader(keyValueStore);
-  if (header && header.uid !== uid && (await database.runQuery(selectHasUserData))) {
-    return { state: 'consentRequired', email };
-  }
+  if (!localKey || signInRecord?.isComplete === false) return { state: 'locked', email };
+  if (await isConsentRequired(dependencies, uid)) return { state: 'consentRequired', email };
 
+  const header = await readQueueHeader(keyValueStore);
   const ownHeader = header?.keyId === localKey.keyId ? header : null;
   return {
     state: 'active',

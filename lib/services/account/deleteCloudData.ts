@@ -6,6 +6,7 @@ import { applyTimeout } from './applyTimeout';
 import { requireAccount, requireCloud } from './currentAccount';
 import { deleteBackupDocuments } from './deleteBackupDocuments';
 import { removeLocalKey } from './localKey';
+import { removeSignInRecord } from './signInRecord';
 import { disconnectWithings } from '../withings/disconnectWithings';
 
 /** Deletes the backup, the Withings link and, last, the user, so that it can be repeated. */
@@ -26,5 +27,6 @@ export async function deleteCloudData(
 
   // Deleting the user needs a recent sign-in, and a large backup takes minutes to delete.
   await applyTimeout(auth.reauthenticate({ email, password }));
+  await removeSignInRecord(dependencies);
   await applyTimeout(auth.deleteUser());
 }
