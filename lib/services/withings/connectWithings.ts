@@ -1,10 +1,9 @@
 import type { ServiceDependencies } from '@/types/dependencies';
 
-import { updateWithingsOwner } from './linkOwner';
+import { markLinkConnected, updateWithingsOwner } from './linkOwner';
 import { requireOnline } from './requireOnline';
 import { ensureTransferKey } from './transferKey';
 import { WithingsError } from './withingsError';
-import { saveLinkStatus } from './withingsStatus';
 
 /** The user closed the browser (`cancelled`) or declined on the consent page (`denied`). */
 export type ConnectOutcome = 'connected' | 'cancelled' | 'denied';
@@ -27,6 +26,6 @@ export async function connectWithings(dependencies: ServiceDependencies): Promis
 
   const transferKey = user.isAnonymous ? await ensureTransferKey(dependencies) : null;
   await cloud.withings.finishAuthorization(ticket, transferKey);
-  await saveLinkStatus(dependencies, 'connected');
+  await markLinkConnected(dependencies, user.uid);
   return 'connected';
 }

@@ -1,8 +1,10 @@
 import { Mutex } from 'async-mutex';
 
+import type { AuthUser } from '@/types/account';
 import type { CloudServices } from '@/types/cloud';
 import type { ServiceDependencies } from '@/types/dependencies';
 
+import { isConsentRequired } from '../account/isConsentRequired';
 import { getSourceLink } from '../sourceLinks';
 import { getTransferKey, removeTransferKey } from './transferKey';
 import { isWithingsConnected, saveLinkStatus } from './withingsStatus';
@@ -26,6 +28,16 @@ export function getOwnerUid({ keyValueStore }: ServiceDependencies): Promise<str
   return keyValueStore.getItem(OWNER_UID_KEY);
 }
 
+export function markLinkConnected(
+  dependencies: ServiceDependencies,
+  ownerUid: string,
+): Promise<void> {
+  return ownerMutex.runExclusive(async () => {
+    await dependencies.keyValueStore.setItem(OWNER_UID_KEY, ownerUid);
+    await saveLinkStatus(dependencies, 'connected');
+  });
+}
+
 /** Does nothing when the link of `ownerUid` has since been disconnected or moved. */
 export function markLinkExpired(
   dependencies: ServiceDependencies,
@@ -37,6 +49,16 @@ export function markLinkExpired(
   });
 }
 
+/** Without consent, an account's link must not add its ECGs to the data of another account. */
+async function canUseLink(
+  dependencies: ServiceDependencies,
+  { uid, isAnonymous }: AuthUser,
+): Promise<boolean> {
+  const isLocalLink =
+    uid === (await getOwnerUid(dependencies)) || (await getTransferKey(dependencies)) !== null;
+  return isLocalLink || isAnonymous || !(await isConsentRequired(dependencies, uid));
+}
+
 async function applyCurrentUser(
   dependencies: ServiceDependencies,
   { auth, withings }: CloudServices,
@@ -46,7 +68,7 @@ async function applyCurrentUser(
   // A transfer key with no user means that the link has lost its anonymous owner.
   const user = (await auth.getUser()) ?? (transferKey ? await auth.signInAnonymously() : null);
 
-  if (!user) {
+  if (!user || !(await canUseLink(dependencies, user))) {
     if (ownerUid === null) return;
     await saveLinkStatus(dependencies, 'revoked');
     await dependencies.keyValueStore.removeItem(OWNER_UID_KEY);
