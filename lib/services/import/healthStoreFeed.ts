@@ -18,11 +18,16 @@ async function readEcgs(
   if (access === 'unavailable' || canConnect) return;
 
   const isIncremental = trigger === 'foreground' && lastSyncAt !== null;
-  const headers = await healthStore.listEcg(
-    isIncremental ? lastSyncAt - LATE_ARRIVAL_MARGIN_MS : null,
-  );
-  // An empty list can mean refused access, so it does not count as the first completed sync.
-  if (headers.length === 0 && lastSyncAt === null) return;
+  const recentHeaders = isIncremental
+    ? await healthStore.listEcg(lastSyncAt - LATE_ARRIVAL_MARGIN_MS)
+    : [];
+  const headers = recentHeaders.length > 0 ? recentHeaders : await healthStore.listEcg(null);
+  if (headers.length === 0) {
+    // iOS lists nothing after access is refused or withdrawn. Clearing `lastSyncAt` makes access
+    // `unknown`, and the next import then lists the whole history.
+    if (access === 'granted') await setSourceStatus(dependencies, 'healthstore', 'connected');
+    return;
+  }
   // Recordings after a refusal mean that access was granted in the phone's settings.
   if (access === 'denied') await setSourceStatus(dependencies, 'healthstore', 'connected');
 
