@@ -32,6 +32,9 @@ const EXPECTED_ECG = {
 test.each([
   ['an English file', CSV_TEXT],
   ['unquoted decimal commas', CSV_TEXT.replace(/(\d)\.(\d)/g, '$1,$2')],
+  ['decimal commas that became semicolons', CSV_TEXT.replace(/,|(?<=\d)\.(?=\d)/g, ';')],
+  ['decimal commas that became tabs', CSV_TEXT.replace(/,|(?<=\d)\.(?=\d)/g, '\t')],
+  ['a space after each comma', CSV_TEXT.replace(/,|(?<=\d)\.(?=\d)/g, ', ')],
   [
     'a translated key and a unit that touches the number',
     CSV_TEXT.replace('Sample Rate', '采样率').replace(' hertz', '赫兹'),
@@ -55,6 +58,11 @@ test.each([
     'line 8: sample rate must be like "512 hertz", got "fast"',
   ],
   [CSV_TEXT.replace('µV', 'mV'), 'unit must be µV, got "mV"'],
+  [
+    CSV_TEXT.replace('Lead,Lead I\nUnit,µV', 'Unit,mV'),
+    'line 13: expected the unit row, got "-208.763"',
+  ],
+  [CSV_TEXT.replace('05-04', '13-04'), 'line 3: recorded date must exist, got "2026-13-04'],
   [CSV_TEXT.split('-208')[0], 'no samples follow the header'],
   ['time,steps\n1,2\n', 'recorded date'],
 ])('names the cause of bad input %#', (csvText, expectedMessage) => {

@@ -1,3 +1,4 @@
+import { isValid } from 'date-fns/isValid';
 import { parse as parseDate } from 'date-fns/parse';
 
 import type { CsvEcg } from './csvEcg';
@@ -8,8 +9,10 @@ interface Line {
 }
 
 const DATE_PATTERN = /^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d [+-]\d{4}$/;
-const NUMBER_PATTERN = /^[-−]?\d+([.,]\d+)?(e[-+]?\d+)?$/i;
-const SAMPLE_RATE_PATTERN = /^(\d+(?:[.,]\d+)?)\s*\p{L}/u;
+/** A decimal comma is not quoted, so a spreadsheet saves it as its own field separator. */
+const DECIMAL_COMMA_PATTERN = /(?<=\d)[,;\t] ?(?=\d)/;
+const NUMBER_PATTERN = /^-?\d+(\.\d+)?(e[-+]?\d+)?$/i;
+const SAMPLE_RATE_PATTERN = /^(\d+(?:\.\d+)?)\s*\p{L}/u;
 const SCALED_UNIT_PATTERN = /^m?V$/;
 
 /** Keys are translated, so header rows are found by their distance from the recorded date. */
@@ -35,27 +38,46 @@ function getHeaderValue(line: Line | undefined): string {
   return line?.text.match(/[,;\t](.*)/)?.[1].trim() ?? '';
 }
 
-function parseDecimal(text: string): number {
-  return Number(text.replace(',', '.').replace('−', '-'));
+function normalizeNumber(text: string): string {
+  return text.replace(DECIMAL_COMMA_PATTERN, '.').replace('−', '-');
 }
 
 function parseSample({ text, lineNumber }: Line): number {
-  if (!NUMBER_PATTERN.test(text)) {
+  const numberText = normalizeNumber(text);
+  if (!NUMBER_PATTERN.test(numberText)) {
     throw new SyntaxError(`line ${lineNumber}: sample must be a number in µV, got "${text}"`);
   }
-  return parseDecimal(text);
+  return Number(numberText);
 }
 
 function parseSampleRate(line: Line): number | null {
   const value = getHeaderValue(line);
   if (value === '') return null;
-  const match = SAMPLE_RATE_PATTERN.exec(value);
+  const match = SAMPLE_RATE_PATTERN.exec(normalizeNumber(value));
   if (!match) {
     throw new SyntaxError(
       `line ${line.lineNumber}: sample rate must be like "512 hertz", got "${value}"`,
     );
   }
-  return parseDecimal(match[1]);
+  return Number(match[1]);
+}
+
+function parseRecordedDate(line: Line): Date {
+  const value = getHeaderValue(line);
+  const date = parseDate(value, 'yyyy-MM-dd HH:mm:ss xx', 0);
+  if (!isValid(date)) {
+    throw new SyntaxError(`line ${line.lineNumber}: recorded date must exist, got "${value}"`);
+  }
+  return date;
+}
+
+/** A sample at this row means that a header row is missing, which shifts `ROW_OFFSETS`. */
+function assertUnitRow(line: Line): void {
+  if (NUMBER_PATTERN.test(normalizeNumber(line.text))) {
+    throw new SyntaxError(`line ${line.lineNumber}: expected the unit row, got "${line.text}"`);
+  }
+  const unit = getHeaderValue(line);
+  if (SCALED_UNIT_PATTERN.test(unit)) throw new SyntaxError(`unit must be µV, got "${unit}"`);
 }
 
 /** Parses one ECG file of an Apple Health export. Throws a `SyntaxError` that names the cause. */
@@ -69,10 +91,9 @@ export function parseEcgCsv(csvText: string): CsvEcg {
   }
   const rows = lines.slice(dateIndex);
   if (rows.length <= ROW_OFFSETS.firstSample) throw new SyntaxError('no samples follow the header');
-  const unit = getHeaderValue(rows[ROW_OFFSETS.unit]);
-  if (SCALED_UNIT_PATTERN.test(unit)) throw new SyntaxError(`unit must be µV, got "${unit}"`);
+  assertUnitRow(rows[ROW_OFFSETS.unit]);
 
-  const startedAt = parseDate(getHeaderValue(rows[0]), 'yyyy-MM-dd HH:mm:ss xx', 0);
+  const startedAt = parseRecordedDate(rows[0]);
   return {
     header: {
       // The file has no id, and one watch cannot start two recordings in the same second.
