@@ -11,8 +11,6 @@ export interface ChartOptions {
   widthPt: number;
   heightPt: number;
   pointRadiusPt: number;
-  /** How a tick on a day is labelled. */
-  dayStyle: DateStyle;
   hasTimeLabels: boolean;
   hasNotes: boolean;
 }
@@ -48,9 +46,9 @@ function renderValueAxis(
 }
 
 function renderTimeAxis(
-  { localizer }: TrendModel,
+  { localizer, dateStyle: dayStyle }: TrendModel,
   { timeTicks }: TrendChartLayout,
-  { heightPt, dayStyle }: ChartOptions,
+  { heightPt }: ChartOptions,
 ): Markup[] {
   return timeTicks.map(
     ({ x, timestamp, dateStyle }) => markup`
@@ -92,7 +90,7 @@ function renderPlot(model: TrendModel, series: Series, options: ChartOptions): M
     width: options.widthPt - VALUE_LABEL_WIDTH_PT,
     height: bottom - top,
   };
-  const labelStyles: DateStyle[] = ['time', options.dayStyle, 'monthYear'];
+  const labelStyles: DateStyle[] = ['time', model.dateStyle, 'monthYear'];
   const labelWidthPt = Math.max(...labelStyles.map(model.measureDatePt));
   const layout = layoutTrendChart({
     readings: series.readings,

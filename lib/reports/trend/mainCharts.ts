@@ -55,7 +55,6 @@ export function layoutMainCharts(
   const options = {
     widthPt: CONTENT_WIDTH_PT,
     heightPt: plotsHeightPt,
-    dayStyle: model.dateStyle,
     pointRadiusPt: 2.2,
     hasTimeLabels: true,
     hasNotes: true,

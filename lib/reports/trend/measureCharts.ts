@@ -29,7 +29,6 @@ function layoutChartColumn(model: TrendModel, series: Series): Column {
       widthPt: CHART_WIDTH_PT,
       heightPt: CHART_HEIGHT_PT,
       pointRadiusPt: 1.5,
-      dayStyle: 'dayMonth',
       hasTimeLabels: true,
       hasNotes: false,
     }),

@@ -57,6 +57,12 @@ test.each([
   expect(getReportText(renderTrend([createRecording({ daysAgo })]))).toContain(expectedText);
 });
 
+test('every date has its year when the period crosses one', () => {
+  const recordings = [20, 10, 0].map((daysAgo) => createRecording({ daysAgo }));
+
+  expect(getReportText(renderTrend(recordings))).not.toMatch(/\d (Dec|Jan) (?!202[67])/);
+});
+
 test('a row has both QTc formulas and flags only the selected one', () => {
   expect(getText([{ qtMs: 440, hrBpm: 75 }])).toContain('Apple 75 104 158 92 348 440 ↑ 474 492');
 });
