@@ -3,19 +3,20 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { LanguageDirection } from '@/components/ui/Direction';
-import { useDependencies } from '@/lib/hooks/useDependencies';
+import { useDeviceLocale } from '@/lib/hooks/useDeviceLocale';
 import { LocalizerContext } from '@/lib/hooks/useLocalizer';
 import { usePreferences } from '@/lib/hooks/useSettings';
-import { createDeviceLocalizer } from '@/lib/services/preferences';
+import { createLocalizer } from '@/lib/i18n/localizer';
+import { resolveLanguage } from '@/lib/i18n/resolveLanguage';
 
 /** Provides the selected language and its layout direction. */
 export function LocalizerProvider({ children }: { children: ReactNode }): ReactElement | null {
-  const dependencies = useDependencies();
+  const deviceLocale = useDeviceLocale();
   const { data: preferences, isPending } = usePreferences();
-  const language = preferences?.language ?? null;
+  const language = resolveLanguage(preferences?.language ?? null, deviceLocale.languageTags);
   const localizer = useMemo(
-    () => (isPending ? null : createDeviceLocalizer(dependencies, language)),
-    [dependencies, isPending, language],
+    () => (isPending ? null : createLocalizer(language, deviceLocale)),
+    [deviceLocale, isPending, language],
   );
 
   if (!localizer) return null;

@@ -33,10 +33,13 @@ export function useStartImport(): StartImport {
 
   function reportProgress(progress: ImportProgress): void {
     useImportStatus.setState({ progress });
-    const isLast = progress.completedCount === progress.totalCount;
-    if (!isLast && progress.completedCount % RELOAD_BATCH_SIZE !== 1) return;
-    for (const queryKey of RELOADED_QUERY_KEYS) {
-      void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: isLast });
+    if (progress.completedCount === progress.totalCount) {
+      // The next source can take minutes, and Trends and Alerts must not wait for it.
+      void queryClient.invalidateQueries();
+    } else if (progress.completedCount % RELOAD_BATCH_SIZE === 1) {
+      for (const queryKey of RELOADED_QUERY_KEYS) {
+        void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+      }
     }
   }
 

@@ -47,7 +47,7 @@ export function purgeDeletedRecordings(dependencies: ServiceDependencies): Promi
   });
 }
 
-/** Returns at least 1, because an overdue recording can be restored until the next launch. */
+/** Returns at least 1, because an overdue recording can be restored until the next purge. */
 export function countDaysUntilPurge(deletedAt: number, now: number): number {
   return Math.max(1, Math.ceil((deletedAt + PURGE_DELAY_MS - now) / millisecondsInDay));
 }

@@ -1,13 +1,11 @@
 import type { ServiceDependencies } from '@/types/dependencies';
 
-import { purgeDeletedRecordings } from './deletion';
 import { reanalyzeOutdatedRecordings } from './reanalysis';
 
-/** Runs at each launch. The tasks are independent, so one failure does not stop the others. */
+/** Runs at each launch. The tasks are independent, so one failure does not stop the other. */
 export async function runLaunchMaintenance(dependencies: ServiceDependencies): Promise<void> {
   await Promise.all([
     dependencies.exportDirectory.removeAllFiles(),
-    purgeDeletedRecordings(dependencies),
     reanalyzeOutdatedRecordings(dependencies),
   ]);
 }
