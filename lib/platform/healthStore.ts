@@ -40,10 +40,14 @@ async function loadSamples(externalId: string): Promise<EcgSamples> {
   });
   const voltages = samples.find(({ uuid }) => uuid === externalId)?.voltages;
   if (!voltages) throw new Error(`HealthKit returned no voltages for externalId=${externalId}`);
-  return {
-    samplesUv: Float32Array.from(voltages, ({ voltage }) => voltage * MICROVOLTS_PER_VOLT),
-    timesS: Float64Array.from(voltages, ({ timeSinceSampleStart }) => timeSinceSampleStart),
-  };
+  const samplesUv = new Float32Array(voltages.length);
+  const timesS = new Float64Array(voltages.length);
+  // Without a JIT, `TypedArray.from` with a callback takes more than twice as long.
+  for (let index = 0; index < voltages.length; index++) {
+    samplesUv[index] = voltages[index].voltage * MICROVOLTS_PER_VOLT;
+    timesS[index] = voltages[index].timeSinceSampleStart;
+  }
+  return { samplesUv, timesS };
 }
 
 export const healthStore: HealthStore = {

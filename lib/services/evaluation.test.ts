@@ -114,6 +114,21 @@ describe('formula change', () => {
     });
   });
 
+  test('runs as many statements for three recordings as for one', async () => {
+    async function countStatements(seeds) {
+      const fixtures = seeds.map((seed) => createEcgFixture({ seed }));
+      const { dependencies } = await createImportedHistory(fixtures);
+      const statementSpy = jest.spyOn(await dependencies.databaseFile.open(''), 'runStatement');
+      await updateProfile(dependencies, { qtcFormula: 'bazett' });
+      return statementSpy.mock.calls.length;
+    }
+
+    const statementCount = await countStatements([1]);
+
+    expect(statementCount).toBeGreaterThan(0);
+    expect(await countStatements([1, 2, 3])).toBe(statementCount);
+  });
+
   test('decrypts no samples', async () => {
     const { dependencies } = await createImportedHistory();
     const decryptSpy = jest.spyOn(dependencies.cipher, 'decrypt');

@@ -66,6 +66,22 @@ test('reports progress after each recording', async () => {
   ]);
 });
 
+test('lets a pending timer run after each recording', async () => {
+  const dependencies = await createTestDependencies({
+    healthRecordings: [1, 2].map(createDatedFixture),
+  });
+  const events = [];
+
+  await importRecordings(dependencies, {
+    onProgress() {
+      events.push('recording');
+      setTimeout(() => events.push('timer'), 0);
+    },
+  });
+
+  expect(events).toEqual(['recording', 'timer', 'recording', 'timer']);
+});
+
 test('loads and decrypts no samples when nothing is new', async () => {
   const { dependencies } = await createImportedHistory();
   const loadSpy = jest.spyOn(dependencies.healthStore, 'loadSamples');
