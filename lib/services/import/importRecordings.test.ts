@@ -68,7 +68,7 @@ test('reports progress after each recording', async () => {
 
 test('lets a pending timer run after each recording', async () => {
   const dependencies = await createTestDependencies({
-    healthRecordings: [1, 2].map(createDatedFixture),
+    healthRecordings: [1, 2].map((daysAgo) => createDatedEcg(daysAgo)),
   });
   const events = [];
 
