@@ -70,7 +70,7 @@ export interface Hrv {
 }
 
 /** The values that follow from the samples alone. */
-export interface SignalAnalysis extends Intervals, MedianBeat, BeatSeries {
+interface SignalAnalysis extends Intervals, MedianBeat, BeatSeries {
   version: number;
   quality: Quality;
   unreadableReason: UnreadableReason | null;

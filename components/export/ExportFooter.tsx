@@ -1,11 +1,12 @@
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
 import { Footer } from '@/components/layout/Footer';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import type { ExportController } from '@/lib/hooks/useExport';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { ExportPreview } from '@/lib/services/export/preview';
@@ -22,9 +23,7 @@ interface ExportFooterProps {
 
 /** Scrolls, so that large text cannot push the button below it off the screen. */
 function Warning({ title, message }: { title: string; message: string }): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   return (
     <ScrollView className="max-h-48 grow-0 rounded-xl" alwaysBounceVertical={false}>
       <Notice icon={TriangleAlert} tone="warning" title={title} message={message} />

@@ -10,11 +10,10 @@ import { getMeasureLabel } from '@/lib/measures/labels';
 import { MEASURES } from '@/lib/measures/measures';
 import { RANGE_ARROWS } from '@/lib/measures/thresholds';
 import type { Trend } from '@/lib/services/trends';
-import { computeMeasureStatistics } from '@/lib/trends/statistics';
+import { computeMeasureStatistics, selectMainStatistic } from '@/lib/trends/statistics';
 import type { MeasureKey } from '@/types/measures';
 
 import { listRangeCounts } from './descriptions';
-import { getHeadline } from './measureTrend';
 import { Sparkline } from './Sparkline';
 
 interface MeasureRowProps {
@@ -35,7 +34,7 @@ export const MeasureRow = memo(function MeasureRow({
   const { t } = localizer;
   const sparklineWidth = useWindowDimensions().width * SPARKLINE_WIDTH_RATIO;
   const statistics = computeMeasureStatistics(trend.recordings, measureKey);
-  const { value } = getHeadline(statistics);
+  const { value } = selectMainStatistic(statistics);
   return (
     <Pressable
       role="button"

@@ -9,9 +9,10 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { formatDateRange } from '@/lib/i18n/datePhrases';
 import { MEASURES } from '@/lib/measures/measures';
 import { RANGE_ARROWS } from '@/lib/measures/thresholds';
+import { selectMainStatistic } from '@/lib/trends/statistics';
 
 import { listRangeCounts } from './descriptions';
-import { getHeadline, type MeasureTrend } from './measureTrend';
+import type { MeasureTrend } from './measureTrend';
 
 export const PeriodSummary = memo(function PeriodSummary({
   trend,
@@ -20,7 +21,7 @@ export const PeriodSummary = memo(function PeriodSummary({
 }): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { statistic, value } = getHeadline(trend);
+  const { statistic, value } = selectMainStatistic(trend);
   return (
     <View accessible>
       <MeasureCaption

@@ -16,11 +16,6 @@ export interface MeasureTrend extends Trend, MeasureStatistics {
   notes: NumberedNote[];
 }
 
-export interface Headline {
-  statistic: 'median' | 'latest' | 'latestNoisy';
-  value: number | null;
-}
-
 const readingBisector = bisector(({ recording }: Reading) => recording.startedAt);
 
 export function createMeasureTrend(trend: Trend, measureKey: MeasureKey): MeasureTrend {
@@ -31,12 +26,6 @@ export function createMeasureTrend(trend: Trend, measureKey: MeasureKey): Measur
     threshold: getEnabledThreshold(trend.thresholds, measureKey),
     notes: numberNotes(trend.recordings),
   };
-}
-
-/** The median leaves noisy readings out, so a period with only those shows its latest instead. */
-export function getHeadline({ readings, median, latest }: MeasureStatistics): Headline {
-  if (latest && median === null) return { statistic: 'latestNoisy', value: latest.value };
-  return { statistic: readings.length === 1 ? 'latest' : 'median', value: median };
 }
 
 /** The median of a day with one good reading is that reading, so it can open its recording. */

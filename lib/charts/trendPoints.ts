@@ -5,7 +5,7 @@ import { findExtremes } from '@/lib/trends/statistics';
 import { type Point, roundCoordinate } from './geometry';
 
 /** A diamond is out of range and a hollow shape is noisy, so no kind depends on colour. */
-export type PointKind = 'reading' | 'noisy' | 'outOfRange' | 'noisyOutOfRange';
+type PointKind = 'reading' | 'noisy' | 'outOfRange' | 'noisyOutOfRange';
 
 export interface TrendValue {
   timestamp: number;

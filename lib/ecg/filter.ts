@@ -3,8 +3,8 @@ import type { EcgSignal } from '@/types/analysis';
 import { designButterworth, filterBothWays, type Biquad } from './butterworth';
 import { fillGaps } from './gaps';
 
-const HIGH_PASS_HZ = 0.5;
-const LOW_PASS_HZ = 40;
+export const HIGH_PASS_HZ = 0.5;
+export const LOW_PASS_HZ = 40;
 /** Keeps the low-pass under the Nyquist frequency when a trace below 100 Hz is displayed. */
 const MAX_CUTOFF_RATE_RATIO = 0.4;
 

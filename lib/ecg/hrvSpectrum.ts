@@ -18,7 +18,7 @@ export interface SpectrumPoint {
 export const LF_BAND: FrequencyBand = { fromHz: 0.04, toHz: 0.15 };
 export const HF_BAND: FrequencyBand = { fromHz: 0.15, toHz: 0.4 };
 /** A shorter recording holds too few LF cycles, so it has no `lfMs2` and no `lfHf`. */
-export const MIN_LF_DURATION_S = 60;
+const MIN_LF_DURATION_S = 60;
 
 /** A band needs this much time in NN intervals, in cycles of its lowest frequency. */
 const MIN_CYCLE_COUNT = 1;

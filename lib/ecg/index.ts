@@ -1,11 +1,10 @@
 export { analyzeEcg } from './analyzeEcg';
-export { filterEcg } from './filter';
+export { filterEcg, HIGH_PASS_HZ, LOW_PASS_HZ } from './filter';
 export { HISTOGRAM_BIN_WIDTH_MS, listPoincarePoints, type PoincarePoint } from './hrv';
 export {
   computeHrvSpectrum,
   HF_BAND,
   LF_BAND,
-  MIN_LF_DURATION_S,
   type FrequencyBand,
   type SpectrumPoint,
 } from './hrvSpectrum';

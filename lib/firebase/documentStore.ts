@@ -12,9 +12,8 @@ import {
   startAfter,
   writeBatch,
 } from 'firebase/firestore/lite';
-import pTimeout from 'p-timeout';
 
-import { CloudError } from '@/lib/backup/cloudError';
+import { applyTimeout } from '@/lib/backup/applyTimeout';
 import type { DocumentStore } from '@/types/backup';
 
 import { throwCloudError } from './errors';
@@ -28,10 +27,7 @@ export function createDocumentStore(
   timeoutMs = DEFAULT_TIMEOUT_MS,
 ): DocumentStore {
   function awaitResponse<Result>(request: Promise<Result>): Promise<Result> {
-    return pTimeout(request.catch(throwCloudError), {
-      milliseconds: timeoutMs,
-      message: new CloudError('timeout'),
-    });
+    return applyTimeout(request.catch(throwCloudError), timeoutMs);
   }
 
   return {

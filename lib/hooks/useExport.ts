@@ -13,7 +13,7 @@ import { queryKeys } from './queryKeys';
 import { useServiceDependencies } from './useDependencies';
 import { useServiceQuery } from './useService';
 
-export type ExportState =
+type ExportState =
   | { status: 'idle' }
   | { status: 'running' }
   | { status: 'damaged'; result: ExportResult }

@@ -19,14 +19,7 @@ import type {
   TrendSelection,
 } from './types';
 
-export type {
-  EcgReportItem,
-  RenderedReport,
-  ReportContext,
-  ReportSettings,
-  TrendReportInput,
-  TrendSelection,
-};
+export type { EcgReportItem, ReportContext, ReportSettings };
 
 // Every entry point redacts its input, so no renderer receives what it must not print.
 

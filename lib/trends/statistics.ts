@@ -84,3 +84,18 @@ export function computeMeasureStatistics(
 ): MeasureStatistics {
   return summarizeReadings(getReadings(recordings, key), filters);
 }
+
+interface MainStatistic {
+  statistic: 'median' | 'latest' | 'latestNoisy';
+  value: number | null;
+}
+
+/** The median leaves noisy readings out, so a period with only those shows its latest instead. */
+export function selectMainStatistic({
+  readings,
+  median,
+  latest,
+}: MeasureStatistics): MainStatistic {
+  if (latest && median === null) return { statistic: 'latestNoisy', value: latest.value };
+  return { statistic: readings.length === 1 ? 'latest' : 'median', value: median };
+}

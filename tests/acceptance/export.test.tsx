@@ -2,16 +2,15 @@ import { screen } from 'expo-router/testing-library';
 
 import { damageSamples } from '@/dev/scenarios/faults';
 import { updateProfile } from '@/lib/services/profile';
-
 import {
   createTestDependencies,
   getAnalysis,
   setQtMs,
   type TestDependencies,
-} from '../support/dependencies';
-import { createDailyHistory, readExportedText } from '../support/exports';
-import { pressButton, pressControl, renderApp, waitForIdle } from '../support/renderApp';
-import { getReportText } from '../support/reports/render';
+} from '@/tests/support/dependencies';
+import { createDailyHistory, readExportedText } from '@/tests/support/exports';
+import { pressButton, pressControl, renderApp, waitForIdle } from '@/tests/support/renderApp';
+import { getReportText } from '@/tests/support/reports/render';
 
 async function shareExport(dependencies: TestDependencies) {
   await pressButton(/Create and share/);

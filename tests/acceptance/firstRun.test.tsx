@@ -4,15 +4,14 @@ import { act, screen } from 'expo-router/testing-library';
 import { createMemoryCloud } from '@/dev/standIns/cloud';
 import { deleteRecording } from '@/lib/services/deletion';
 import { getPreferences, updatePreferences } from '@/lib/services/preferences';
-
 import {
   createEcgFixture,
   createFreshInstall,
   createImportedHistory,
   TEST_NOW,
-} from '../support/dependencies';
-import { getRowLabels } from '../support/recordingsScreen';
-import { pressButton, renderApp, waitForIdle } from '../support/renderApp';
+} from '@/tests/support/dependencies';
+import { getRowLabels } from '@/tests/support/recordingsScreen';
+import { pressButton, renderApp, waitForIdle } from '@/tests/support/renderApp';
 
 const ACCEPT_LABEL = 'I understand and accept';
 const NO_ACCESS_TEXT = 'No access to ECG data — open Settings';

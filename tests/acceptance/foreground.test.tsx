@@ -4,10 +4,9 @@ import { createMemoryCloud } from '@/dev/standIns/cloud';
 import { createFakeAuthBrowser, createFakeWithingsApi } from '@/dev/standIns/withingsApi';
 import { deleteRecording, PURGE_DELAY_MS } from '@/lib/services/deletion';
 import { connectWithings } from '@/lib/services/withings/connectWithings';
-
-import { createEcgFixture, createImportedHistory, TEST_NOW } from '../support/dependencies';
-import { getRowLabels, mockAppState } from '../support/recordingsScreen';
-import { renderApp } from '../support/renderApp';
+import { createEcgFixture, createImportedHistory, TEST_NOW } from '@/tests/support/dependencies';
+import { getRowLabels, mockAppState } from '@/tests/support/recordingsScreen';
+import { renderApp } from '@/tests/support/renderApp';
 
 test('purges a recording that became due while the app was suspended', async () => {
   const enterForeground = mockAppState();

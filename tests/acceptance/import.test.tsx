@@ -3,16 +3,15 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'dat
 import { screen } from 'expo-router/testing-library';
 
 import { createRandom } from '@/dev/ecg/random';
-
 import {
   createEcgFixture,
   createImportedHistory,
   createTestDependencies,
   TEST_NOW,
   type TestDependencies,
-} from '../support/dependencies';
-import { getRowLabels, mockAppState, pullToRefresh } from '../support/recordingsScreen';
-import { pressButton, renderApp, waitForIdle } from '../support/renderApp';
+} from '@/tests/support/dependencies';
+import { getRowLabels, mockAppState, pullToRefresh } from '@/tests/support/recordingsScreen';
+import { pressButton, renderApp, waitForIdle } from '@/tests/support/renderApp';
 
 const SAMPLE_COUNT = 15_360;
 

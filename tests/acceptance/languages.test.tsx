@@ -1,11 +1,11 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import type { PlatformDependencies } from '@/types/dependencies';
 
-import { createFreshInstall, createTestDependencies } from '../support/dependencies';
-import { createDailyHistory, readExportedText } from '../support/exports';
-import { pressButton, renderApp, waitForIdle } from '../support/renderApp';
-import { getReportText } from '../support/reports/render';
+import { createFreshInstall, createTestDependencies } from '@/tests/support/dependencies';
+import { createDailyHistory, readExportedText } from '@/tests/support/exports';
+import { pressButton, renderApp, waitForIdle } from '@/tests/support/renderApp';
+import { getReportText } from '@/tests/support/reports/render';
+import type { PlatformDependencies } from '@/types/dependencies';
 
 function setPhoneLanguage(dependencies: PlatformDependencies, languageTag: string) {
   const deviceLocale = { ...dependencies.getDeviceLocale(), languageTags: [languageTag] };

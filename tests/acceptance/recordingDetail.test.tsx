@@ -6,17 +6,16 @@ import { AUTOSAVE_DELAY_MS } from '@/lib/hooks/useNotesAutosave';
 import { countUnreadAlerts } from '@/lib/services/alerts';
 import { getRecordingDetail } from '@/lib/services/recordingQueries';
 import { useNoteDrafts } from '@/lib/stores/noteDrafts';
-
-import { createEcgFixture } from '../support/dependencies';
+import { createEcgFixture } from '@/tests/support/dependencies';
 import {
   importRecording,
   listSignalLabels,
   openRecording,
   selectTab,
-} from '../support/detailScreen';
-import { injectWriteFailure } from '../support/faultInjection';
-import { getRowLabels, pullToRefresh } from '../support/recordingsScreen';
-import { pressButton, renderApp, waitForIdle } from '../support/renderApp';
+} from '@/tests/support/detailScreen';
+import { injectWriteFailure } from '@/tests/support/faultInjection';
+import { getRowLabels, pullToRefresh } from '@/tests/support/recordingsScreen';
+import { pressButton, renderApp, waitForIdle } from '@/tests/support/renderApp';
 
 describe('the recording', () => {
   test("shows the classification as the watch's label", async () => {

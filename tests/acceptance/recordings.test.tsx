@@ -6,15 +6,14 @@ import { importEcg } from '@/lib/services/import/importEcg';
 import { saveThresholds } from '@/lib/services/thresholds';
 import { setRecordingFilters } from '@/lib/stores/recordingFilters';
 import { NO_FILTERS } from '@/lib/trends/periods';
-
 import {
   createEcgAt,
   createEcgFixture,
   createImportedHistory,
   setQtMs,
-} from '../support/dependencies';
-import { getRowLabels, mockAppState } from '../support/recordingsScreen';
-import { pressButton, pressControl, renderApp, waitForIdle } from '../support/renderApp';
+} from '@/tests/support/dependencies';
+import { getRowLabels, mockAppState } from '@/tests/support/recordingsScreen';
+import { pressButton, pressControl, renderApp, waitForIdle } from '@/tests/support/renderApp';
 
 beforeEach(() => setRecordingFilters(NO_FILTERS));
 

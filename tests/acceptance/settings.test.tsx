@@ -8,15 +8,14 @@ import { getPreferences, updatePreferences } from '@/lib/services/preferences';
 import { getProfile, updateProfile } from '@/lib/services/profile';
 import { countRecordings } from '@/lib/services/recordingQueries';
 import { NO_FILTERS } from '@/lib/trends/periods';
-
 import {
   createEcgFixture,
   createImportedHistory,
   createTestDependencies,
   setQtMs,
   TEST_NOW,
-} from '../support/dependencies';
-import { confirmAction, pressButton, renderApp, waitForIdle } from '../support/renderApp';
+} from '@/tests/support/dependencies';
+import { confirmAction, pressButton, renderApp, waitForIdle } from '@/tests/support/renderApp';
 
 async function selectOption(name: string | RegExp) {
   fireEvent.press(screen.getAllByRole('radio', { name }).at(-1));

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createImportedHistory } from '../support/dependencies';
-import { confirmAction, pressButton, renderApp } from '../support/renderApp';
+import { createImportedHistory } from '@/tests/support/dependencies';
+import { confirmAction, pressButton, renderApp } from '@/tests/support/renderApp';
 
 test('offers Retry while the key store throws, and opens once it answers', async () => {
   const { dependencies } = await createImportedHistory();

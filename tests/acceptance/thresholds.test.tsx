@@ -3,15 +3,14 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DEFAULT_THRESHOLDS } from '@/lib/measures/thresholds';
 import { listAlerts } from '@/lib/services/alerts';
 import { getThresholds, saveThresholds } from '@/lib/services/thresholds';
-
 import {
   createEcgFixture,
   createFreshInstall,
   createImportedHistory,
   createTestDependencies,
   setQtMs,
-} from '../support/dependencies';
-import { pressButton, renderApp, waitForIdle } from '../support/renderApp';
+} from '@/tests/support/dependencies';
+import { pressButton, renderApp, waitForIdle } from '@/tests/support/renderApp';
 
 const QTC_MIN_LABEL = 'QTc Fridericia, minimum in ms';
 const QTC_MAX_LABEL = 'QTc Fridericia, maximum in ms';

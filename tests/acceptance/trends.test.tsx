@@ -3,11 +3,15 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { saveNotes } from '@/lib/services/notes';
-import { createDatedEcg , createImportedHistory, createTestDependencies, setQtMs } from '@/tests/support/dependencies';
+import {
+  createDatedEcg,
+  createImportedHistory,
+  createTestDependencies,
+  setQtMs,
+} from '@/tests/support/dependencies';
+import { createDailyHistory } from '@/tests/support/exports';
+import { fireLayoutEvents, pressButton, renderApp, waitForIdle } from '@/tests/support/renderApp';
 import type { PlatformDependencies } from '@/types/dependencies';
-
-import { createDailyHistory } from '../support/exports';
-import { fireLayoutEvents, pressButton, renderApp, waitForIdle } from '../support/renderApp';
 
 async function renderTrends(dependencies: PlatformDependencies) {
   await renderApp(dependencies, '/trends');

@@ -5,15 +5,14 @@ import { createFakeAuthBrowser, createFakeWithingsApi } from '@/dev/standIns/wit
 import { importRecordings } from '@/lib/services/import/importRecordings';
 import { connectWithings } from '@/lib/services/withings/connectWithings';
 import { WithingsError } from '@/lib/services/withings/withingsError';
-
-import { createTestDependencies, TEST_NOW } from '../support/dependencies';
+import { createTestDependencies, TEST_NOW } from '@/tests/support/dependencies';
 import {
   advanceTime,
   confirmAction,
   pressButton,
   renderApp,
   waitForIdle,
-} from '../support/renderApp';
+} from '@/tests/support/renderApp';
 
 const SCREEN_PATH = '/settings/withings';
 

@@ -45,7 +45,14 @@ const BEAT_VARIATION_RATIO = 1.1;
 const TRACE_UNITS_PER_MM = 20;
 const TRACE_COLUMN_MM = 0.25;
 const TRACE_STROKE_MM = 0.26;
+/** The calibration pulse lasts 200 ms and has a short baseline on each side. */
 const PULSE_WIDTH_MM = 0.2 * STANDARD_SPEED_MM_PER_S;
+const PULSE_BASELINE_MM = 1.5;
+/** From the grid line of its second and the bottom of the strip. */
+const TIME_LABEL_OFFSET_MM = { x: 0.6, y: -1.5 };
+/** The cross that marks an excluded beat. */
+const CROSS_SIZE_MM = 1.4;
+const CROSS_TOP_MM = 1.8;
 
 export function countStrips(durationS: number): number {
   return durationS > 0 ? Math.max(1, Math.ceil((durationS - MAX_OVERRUN_S) / STRIP_DURATION_S)) : 0;
@@ -84,12 +91,18 @@ function getXMm({ fromS }: Strip, timeS: number): number {
 
 function renderTimeLabels({ t, formatNumber }: Localizer, strip: Strip): Markup[] {
   const lastS = Math.min(strip.toS, strip.fromS + STRIP_DURATION_S);
+  const yMm = strip.topMm + strip.heightMm + TIME_LABEL_OFFSET_MM.y;
   return range(strip.fromS, lastS).map(
     (timeS) => markup`
-      <text class="second" x="${getXMm(strip, timeS) + 0.6}" y="${strip.topMm + strip.heightMm - 1.5}">
+      <text class="second" x="${getXMm(strip, timeS) + TIME_LABEL_OFFSET_MM.x}" y="${yMm}">
         ${t('ecgReport.seconds', { value: formatNumber(timeS) })}
       </text>`,
   );
+}
+
+function renderCross(centerXMm: number, topMm: number): Markup {
+  const size = CROSS_SIZE_MM;
+  return markup`M${centerXMm - size / 2},${topMm}l${size},${size}m0-${size}l-${size},${size}`;
 }
 
 function renderExcludedBeats({ analysis, signal }: Trace, strip: Strip): Markup | false {
@@ -97,9 +110,7 @@ function renderExcludedBeats({ analysis, signal }: Trace, strip: Strip): Markup 
     .filter((_, beatIndex) => !analysis.beatIncluded[beatIndex])
     .map((sampleIndex) => sampleIndex / signal.sampleRateHz)
     .filter((timeS) => timeS >= strip.fromS && timeS < strip.toS)
-    .map(
-      (timeS) => markup`M${getXMm(strip, timeS) - 0.7},${strip.topMm + 1.8}l1.4,1.4m0-1.4l-1.4,1.4`,
-    );
+    .map((timeS) => renderCross(getXMm(strip, timeS), strip.topMm + CROSS_TOP_MM));
   return crosses.length > 0 && markup`<path class="excluded" d="${crosses}"/>`;
 }
 
@@ -118,7 +129,7 @@ function renderTrace({ signal }: Trace, strip: Strip, paperHeightMm: number): Ma
     fractionDigits: 0,
   });
   const pulseHeightMm = STANDARD_GAIN_MM_PER_MV;
-  const pulsePath = `M1,${strip.baselineMm}h1.5v-${pulseHeightMm}h${PULSE_WIDTH_MM}v${pulseHeightMm}h1.5`;
+  const pulsePath = `M1,${strip.baselineMm}h${PULSE_BASELINE_MM}v-${pulseHeightMm}h${PULSE_WIDTH_MM}v${pulseHeightMm}h${PULSE_BASELINE_MM}`;
   return markup`
     <path class="ink" d="${pulsePath}"/>
     <g class="ink" transform="translate(${LEAD_IN_MM}) scale(${1 / TRACE_UNITS_PER_MM})">

@@ -8,6 +8,7 @@ export interface Column {
   block: Block;
 }
 
+/** `heightPt` should be a multiple of 0.75, which is one CSS pixel, so that no engine rounds it. */
 export function createSpacer(heightPt: number): Block {
   return { heightPt, render: () => markup`<div style="height:${heightPt}pt"></div>` };
 }

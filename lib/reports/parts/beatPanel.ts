@@ -30,6 +30,10 @@ const TOP_MARGIN_MM = 1;
 /** The band under the trace that holds the QT bracket and its label. */
 const BRACKET_HEIGHT_MM = 4;
 const BRACKET_RISE_MM = 7;
+const BRACKET_BOTTOM_MARGIN_MM = 0.6;
+/** From the bottom of the bracket up to its bar, and to the baseline of its label. */
+const BAR_OFFSET_MM = 0.8;
+const LABEL_OFFSET_MM = 1.6;
 
 /** Returns the largest round speed and gain at which each of `beats` fits whole in `size`. */
 export function fitBeatPanelScale(beats: TimedBeat[], size: EcgPaperSize): BeatPanelScale {
@@ -63,12 +67,12 @@ function renderQtBracket(
   if (qrsOn === null || tEnd === null) return null;
   const [left, right] = [getX(qrsOn), getX(tEnd)];
   const top = Math.max(TOP_MARGIN_MM, getY(0) - BRACKET_RISE_MM);
-  const bottom = heightMm - 0.6;
+  const bottom = heightMm - BRACKET_BOTTOM_MARGIN_MM;
   const label = t('report.beats.qt', { value: formatNumber(tEnd - qrsOn) });
   return markup`
     <g class="span">
-      <path d="M${left},${top}V${bottom}M${right},${top}V${bottom}m0,-0.8H${left}"/>
-      <text x="${(left + right) / 2}" y="${bottom - 1.6}">${label}</text>
+      <path d="M${left},${top}V${bottom}M${right},${top}V${bottom}m0,-${BAR_OFFSET_MM}H${left}"/>
+      <text x="${(left + right) / 2}" y="${bottom - LABEL_OFFSET_MM}">${label}</text>
     </g>`;
 }
 

@@ -13,6 +13,9 @@ interface LegendItem {
 }
 
 const SYMBOL_SIZE_PT = 9;
+const POINT_RADIUS_PT = 2.3;
+/** Smaller, so that its ring fits the symbol. */
+const EDITED_POINT_RADIUS_PT = 1.8;
 const ITEM_GAP_PT = 7;
 const LABEL_GAP_PT = 2;
 
@@ -24,7 +27,7 @@ const NOTE_SYMBOL = markup`
 
 function renderPointSymbol(kind: keyof PointPaths): Markup {
   const center = { x: SYMBOL_SIZE_PT / 2, y: SYMBOL_SIZE_PT / 2 };
-  const radiusPt = kind === 'edited' ? 1.8 : 2.3;
+  const radiusPt = kind === 'edited' ? EDITED_POINT_RADIUS_PT : POINT_RADIUS_PT;
   const symbol = markup`<path class="${kind}" d="${buildSymbolPath(kind, center, radiusPt)}"/>`;
   if (kind !== 'edited') return symbol;
   return markup`${symbol}<path class="reading" d="${buildSymbolPath('reading', center, radiusPt)}"/>`;

@@ -54,6 +54,7 @@ function createSeries(
 }
 
 function createDateMeasurer({ localizer }: RenderSettings): TrendModel['measureDatePt'] {
+  // Every month name, a two-digit day and hour, and both halves of the day.
   const sampleDates = range(12).map((month) => new Date(2028, month, 28, month % 2 ? 10 : 22, 58));
   const widthsPt: Partial<Record<DateStyle, number>> = {};
   return (dateStyle) =>

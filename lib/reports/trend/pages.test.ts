@@ -39,7 +39,7 @@ test('needs the details of the baseline, highest, latest and edited recordings o
   );
 });
 
-test('names the active filters and the time zone', () => {
+test('names the active filters', () => {
   const text = getText([470], {
     filters: { dates: '30d', source: 'withings', outOfRangeOnly: true },
   });
@@ -47,7 +47,10 @@ test('names the active filters and the time zone', () => {
   expect(text).toContain(
     '10 Dec 2026 – 8 Jan 2027 · Filters: last 30 days, Withings only, out of range only',
   );
-  expect(text).toContain('times in Europe/Berlin');
+});
+
+test('names the time zone', () => {
+  expect(getText([400])).toContain('times in Europe/Berlin');
 });
 
 test.each([

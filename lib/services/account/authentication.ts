@@ -1,8 +1,8 @@
+import { applyTimeout } from '@/lib/backup/applyTimeout';
 import { CloudError } from '@/lib/backup/cloudError';
 import type { AuthUser, Credentials } from '@/types/account';
 import type { PlatformDependencies } from '@/types/dependencies';
 
-import { applyTimeout } from './applyTimeout';
 import { emailSchema, MIN_PASSWORD_LENGTH, signInSchema, signUpSchema } from './credentials';
 import { getAccount, requireCloud } from './currentAccount';
 import { fetchKeyDocument } from './keyDocument';

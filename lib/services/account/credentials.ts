@@ -7,7 +7,7 @@ export const MIN_PASSWORD_LENGTH = 12;
 /** Each message is a key of `account.fieldErrors`. */
 export type FieldErrorKey = 'email' | 'passwordMissing' | 'passwordShort' | 'recoveryCode';
 
-function withMessage(error: FieldErrorKey): { error: FieldErrorKey } {
+function createErrorOption(error: FieldErrorKey): { error: FieldErrorKey } {
   return { error };
 }
 
@@ -15,21 +15,21 @@ export const emailSchema = z.object({
   email: z
     .string()
     .trim()
-    .pipe(z.email({ pattern: z.regexes.rfc5322Email, ...withMessage('email') })),
+    .pipe(z.email({ pattern: z.regexes.rfc5322Email, ...createErrorOption('email') })),
 });
 
 export const passwordSchema = z.object({
-  password: z.string().min(1, withMessage('passwordMissing')),
+  password: z.string().min(1, createErrorOption('passwordMissing')),
 });
 
 export const signInSchema = emailSchema.extend(passwordSchema.shape);
 
 export const signUpSchema = emailSchema.extend({
-  password: z.string().min(MIN_PASSWORD_LENGTH, withMessage('passwordShort')),
+  password: z.string().min(MIN_PASSWORD_LENGTH, createErrorOption('passwordShort')),
 });
 
 export const recoveryCodeSchema = z.object({
   recoveryCode: z
     .string()
-    .refine((text) => parseRecoveryCode(text) !== null, withMessage('recoveryCode')),
+    .refine((text) => parseRecoveryCode(text) !== null, createErrorOption('recoveryCode')),
 });

@@ -1,8 +1,8 @@
+import { applyTimeout } from '@/lib/backup/applyTimeout';
 import { getSettingsPath } from '@/lib/backup/format';
 import { removeQueue } from '@/lib/backup/queue';
 import type { ServiceDependencies } from '@/types/dependencies';
 
-import { applyTimeout } from './applyTimeout';
 import { requireAccount, requireCloud } from './currentAccount';
 import { deleteBackupDocuments } from './deleteBackupDocuments';
 import { removeLocalKey } from './localKey';

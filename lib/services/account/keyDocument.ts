@@ -1,9 +1,9 @@
+import { applyTimeout } from '@/lib/backup/applyTimeout';
 import { assertSupportedVersion, getNextRevision } from '@/lib/backup/envelope';
 import { FORMAT_VERSION, getSettingsPath } from '@/lib/backup/format';
 import { type WrappedKeys, wrappedKeysSchema } from '@/lib/backup/keyWrapping';
 import type { PlatformDependencies } from '@/types/dependencies';
 
-import { applyTimeout } from './applyTimeout';
 import { requireCloud } from './currentAccount';
 
 export interface KeyDocument {

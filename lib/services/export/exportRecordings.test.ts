@@ -1,4 +1,4 @@
-import { upsertSealedSamples } from '@/lib/db/samples';
+import { damageSamples } from '@/dev/scenarios/faults';
 import { getPageSize } from '@/lib/reports/paper';
 import { NO_FILTERS } from '@/lib/trends/periods';
 import { setQtMs, type TestDependencies } from '@/tests/support/dependencies';
@@ -126,9 +126,7 @@ describe('file name', () => {
 describe('a damaged sample blob', () => {
   async function createDamagedHistory() {
     const { dependencies, recordingIds } = await createDailyHistory(3);
-    await dependencies.database.runQuery((sql) =>
-      upsertSealedSamples(sql, recordingIds[1], new Uint8Array(64)),
-    );
+    await damageSamples(dependencies, recordingIds[1]);
     return dependencies;
   }
 

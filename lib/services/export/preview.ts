@@ -1,4 +1,5 @@
 import { filterEcg } from '@/lib/ecg';
+import { canFilterTrace } from '@/lib/reports/ecg/trace';
 import { selectFeaturedBeats } from '@/lib/reports/trend/beats';
 import { computeMeasureStatistics } from '@/lib/trends/statistics';
 import { getTrendTimeRange } from '@/lib/trends/timeRange';
@@ -38,12 +39,11 @@ async function loadEcgWaveforms(
   dependencies: ServiceDependencies,
   { recordings }: ExportPlan,
 ): Promise<PageWaveforms> {
-  const { recording, analysis, samplesUv } = await loadReportItem(dependencies, recordings[0].id);
+  const item = await loadReportItem(dependencies, recordings[0].id);
+  const { recording, analysis, samplesUv } = item;
   const { sampleRateHz } = recording;
   const beats = analysis.quality === 'unreadable' ? [] : [analysis];
-  if (!samplesUv || !sampleRateHz || analysis.unreadableReason === 'sampleRateOutOfRange') {
-    return { beats, filteredSignal: null };
-  }
+  if (!samplesUv || !sampleRateHz || !canFilterTrace(item)) return { beats, filteredSignal: null };
   const filteredUv = filterEcg({ samplesUv, sampleRateHz });
   return { beats, filteredSignal: { samplesUv: filteredUv, sampleRateHz } };
 }

@@ -8,7 +8,7 @@ export const EXPORT_FORMATS = ['trend', 'ecg', 'json'] as const;
 
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
-export type FileType = 'pdf' | 'json' | 'zip';
+type FileType = 'pdf' | 'json' | 'zip';
 
 export type ExportScope =
   | { kind: 'single'; recordingId: string }

@@ -5,8 +5,7 @@ import { deleteCloudData } from '@/lib/services/account/deleteCloudData';
 import { grantUploadConsent, syncBackup } from '@/lib/services/backup/syncBackup';
 import { saveNotes } from '@/lib/services/notes';
 import { updateProfile } from '@/lib/services/profile';
-
-import { hasServerUser, listServerDocuments } from '../../support/backup/emulatorServer';
+import { hasServerUser, listServerDocuments } from '@/tests/support/backup/emulatorServer';
 import {
   CHUNKED_ECG,
   createBackedUpAccount,
@@ -20,11 +19,11 @@ import {
   readUserData,
   runBeforeNextCommit,
   setQtcMax,
-} from '../../support/backup/phone';
-import { createEcgFixture } from '../../support/dependencies';
-import { createEmulatorCloud } from '../../support/emulatorCloud';
-import { readServerLink } from '../../support/withings/functionsClient';
-import { createConnectedPhone } from '../../support/withings/phone';
+} from '@/tests/support/backup/phone';
+import { createEcgFixture } from '@/tests/support/dependencies';
+import { createEmulatorCloud } from '@/tests/support/emulatorCloud';
+import { readServerLink } from '@/tests/support/withings/functionsClient';
+import { createConnectedPhone } from '@/tests/support/withings/phone';
 
 describe('signing in', () => {
   test('accepts an address with capitals and a trailing space', async () => {

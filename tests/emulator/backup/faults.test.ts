@@ -4,9 +4,8 @@ import { deleteCloudData } from '@/lib/services/account/deleteCloudData';
 import { syncBackup } from '@/lib/services/backup/syncBackup';
 import { saveNotes } from '@/lib/services/notes';
 import { openStorage } from '@/lib/services/storage';
-
-import { listServerDocuments } from '../../support/backup/emulatorServer';
-import { startFirestoreProxy } from '../../support/backup/firestoreProxy';
+import { listServerDocuments } from '@/tests/support/backup/emulatorServer';
+import { startFirestoreProxy } from '@/tests/support/backup/firestoreProxy';
 import {
   countPendingChanges,
   createBackedUpAccount,
@@ -18,7 +17,7 @@ import {
   PASSWORD,
   readUserData,
   runBeforeNextCommit,
-} from '../../support/backup/phone';
+} from '@/tests/support/backup/phone';
 
 let proxy: Awaited<ReturnType<typeof startFirestoreProxy>>;
 

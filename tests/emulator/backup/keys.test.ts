@@ -6,16 +6,15 @@ import { saveRecoveryCode } from '@/lib/services/account/saveRecoveryCode';
 import { startNewBackup, unlockWithRecoveryCode } from '@/lib/services/account/unlock';
 import { syncBackup } from '@/lib/services/backup/syncBackup';
 import { updateProfile } from '@/lib/services/profile';
-
-import { listServerDocuments, resetPassword } from '../../support/backup/emulatorServer';
+import { listServerDocuments, resetPassword } from '@/tests/support/backup/emulatorServer';
 import {
   createBackedUpAccount,
   createPhone,
   listVisibleIds,
   runBeforeNextCommit,
-} from '../../support/backup/phone';
-import { createEcgFixture } from '../../support/dependencies';
-import { createEmulatorCloud } from '../../support/emulatorCloud';
+} from '@/tests/support/backup/phone';
+import { createEcgFixture } from '@/tests/support/dependencies';
+import { createEmulatorCloud } from '@/tests/support/emulatorCloud';
 
 /** `lockedPhone` has signed in with the new password and lacks the key. */
 async function createResetAccount() {

@@ -2,10 +2,9 @@ import { getRecordingPath } from '@/lib/backup/format';
 import { loadLocalKey } from '@/lib/services/account/localKey';
 import { syncBackup } from '@/lib/services/backup/syncBackup';
 import { loadSamples } from '@/lib/services/samples';
-
-import { listServerDocuments } from '../../support/backup/emulatorServer';
-import { createBackedUpAccount, editEverything, PASSWORD } from '../../support/backup/phone';
-import { createEmulatorCloud } from '../../support/emulatorCloud';
+import { listServerDocuments } from '@/tests/support/backup/emulatorServer';
+import { createBackedUpAccount, editEverything, PASSWORD } from '@/tests/support/backup/phone';
+import { createEmulatorCloud } from '@/tests/support/emulatorCloud';
 
 /** Returns `json` followed by the decoded form of each base64 string in it. */
 function appendDecodedBase64(json: string) {

@@ -7,12 +7,11 @@ import { syncBackup } from '@/lib/services/backup/syncBackup';
 import { deleteRecording } from '@/lib/services/deletion';
 import { notifyFlaggedRecordings } from '@/lib/services/notifications';
 import { archiveStorage, openStorage } from '@/lib/services/storage';
-
 import {
   listServerDocuments,
   overwriteServerField,
   resetPassword,
-} from '../../support/backup/emulatorServer';
+} from '@/tests/support/backup/emulatorServer';
 import {
   CHUNKED_ECG,
   createBackedUpAccount,
@@ -24,9 +23,9 @@ import {
   NOTES,
   purgeRecording,
   readUserData,
-} from '../../support/backup/phone';
-import { createEcgFixture } from '../../support/dependencies';
-import { createEmulatorCloud } from '../../support/emulatorCloud';
+} from '@/tests/support/backup/phone';
+import { createEcgFixture } from '@/tests/support/dependencies';
+import { createEmulatorCloud } from '@/tests/support/emulatorCloud';
 
 describe('a second phone with an empty key store', () => {
   test('restores samples, edits, notes, profile and thresholds with the password alone', async () => {

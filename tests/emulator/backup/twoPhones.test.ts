@@ -13,8 +13,7 @@ import { importRecordings } from '@/lib/services/import/importRecordings';
 import { saveNotes } from '@/lib/services/notes';
 import { getProfile, updateProfile } from '@/lib/services/profile';
 import { getRecordingDetail } from '@/lib/services/recordingQueries';
-
-import { listServerDocuments } from '../../support/backup/emulatorServer';
+import { listServerDocuments } from '@/tests/support/backup/emulatorServer';
 import {
   createBackedUpAccount,
   editEverything,
@@ -25,9 +24,9 @@ import {
   readUserData,
   runBeforeNextCommit,
   setQtcMax,
-} from '../../support/backup/phone';
-import { createEcgFixture, getAnalysis, setQtMs } from '../../support/dependencies';
-import { createEmulatorCloud } from '../../support/emulatorCloud';
+} from '@/tests/support/backup/phone';
+import { createEcgFixture, getAnalysis, setQtMs } from '@/tests/support/dependencies';
+import { createEmulatorCloud } from '@/tests/support/emulatorCloud';
 
 /** Both phones hold the recording. The clock of `laterPhone` is a minute ahead. */
 async function createTwoPhones() {
