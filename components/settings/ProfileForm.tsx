@@ -25,7 +25,9 @@ export function ProfileForm({ details }: { details: PersonalDetails }): ReactEle
   const { t } = useLocalizer();
   const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(personalDetailsSchema),
-    defaultValues: details,
+    // A restore can change the stored values, and Save must not write the earlier ones back.
+    values: details,
+    resetOptions: { keepDirtyValues: true },
     mode: 'onChange',
   });
   const { errors, isDirty, isValid } = formState;
@@ -35,7 +37,7 @@ export function ProfileForm({ details }: { details: PersonalDetails }): ReactEle
   const save = useServiceMutation(updateProfile, {
     onSuccess(_result, savedDetails) {
       Keyboard.dismiss();
-      reset(savedDetails);
+      reset(savedDetails, { keepDirtyValues: false });
       showToast({ message: t('common.saved') });
     },
   });

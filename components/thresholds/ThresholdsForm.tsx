@@ -33,13 +33,13 @@ interface ThresholdsFormProps {
 function createFormValues(
   thresholds: Thresholds,
   { formatNumber }: Formatters,
-): Partial<ThresholdsFormValues> {
+): ThresholdsFormValues {
   return Object.fromEntries(
     Object.values(thresholds).map((threshold) => [
       threshold.measure,
       { ...threshold, minMs: formatNumber(threshold.minMs), maxMs: formatNumber(threshold.maxMs) },
     ]),
-  );
+  ) as ThresholdsFormValues;
 }
 
 export function ThresholdsForm({ thresholds, qtcFormula }: ThresholdsFormProps): ReactElement {
@@ -53,7 +53,9 @@ export function ThresholdsForm({ thresholds, qtcFormula }: ThresholdsFormProps):
     Thresholds
   >({
     resolver: zodResolver(thresholdsFormSchema),
-    defaultValues: createFormValues(thresholds, localizer),
+    // A restore can change the stored values, and Save must not write the earlier ones back.
+    values: createFormValues(thresholds, localizer),
+    resetOptions: { keepDirtyValues: true },
     mode: 'onChange',
     delayError: ERROR_DELAY_MS,
   });
@@ -61,13 +63,16 @@ export function ThresholdsForm({ thresholds, qtcFormula }: ThresholdsFormProps):
   const save = useServiceMutation(saveThresholds, {
     onSuccess(_result, savedThresholds) {
       Keyboard.dismiss();
-      reset(createFormValues(savedThresholds, localizer));
+      reset(createFormValues(savedThresholds, localizer), { keepDirtyValues: false });
       showToast({ message: t('common.saved') });
     },
   });
 
   function restoreDefaults(): void {
-    reset(createFormValues(DEFAULT_THRESHOLDS, localizer), { keepDefaultValues: true });
+    reset(createFormValues(DEFAULT_THRESHOLDS, localizer), {
+      keepDefaultValues: true,
+      keepDirtyValues: false,
+    });
   }
 
   return (

@@ -1,9 +1,13 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
+import { PERSON } from '@/dev/scenarios/seed';
 import { createMemoryBackend, createMemoryCloud } from '@/dev/standIns/cloud';
 import { CloudError } from '@/lib/backup/cloudError';
 import { getRecordingPath, getRecordingsPath } from '@/lib/backup/format';
+import { syncBackup } from '@/lib/services/backup/syncBackup';
 import { saveNotes } from '@/lib/services/notes';
+import { getProfile } from '@/lib/services/profile';
+import { getThresholds } from '@/lib/services/thresholds';
 import type { Credentials } from '@/types/account';
 
 import { createMemoryAccount } from '../support/backup/memoryAccount';
@@ -11,6 +15,7 @@ import {
   countPendingChanges,
   createCredentials,
   createPhone,
+  editEverything,
   listVisibleIds,
   NOTES,
   PASSWORD,
@@ -184,6 +189,43 @@ test('Recordings says that the backup is paused when Firebase ends the session',
   await pressButton('Backup is paused');
 
   expect(screen.getByRole('button', { name: 'Enter password' })).toBeOnTheScreen();
+});
+
+describe('a form that is open during a restore', () => {
+  /** `runRestore` reconnects, which restores the settings that another phone saved. */
+  async function openBeforeRestore(url: string) {
+    const { phone, recordingId, signInNewPhone } = await createMemoryAccount();
+    await editEverything(phone, recordingId);
+    await syncBackup(phone);
+    const newPhone = await signInNewPhone();
+    newPhone.network.setOnline(false);
+    await renderApp(newPhone, url);
+    async function runRestore() {
+      await act(async () => newPhone.network.setOnline(true));
+      await waitForIdle();
+    }
+    return { newPhone, runRestore };
+  }
+
+  test('keeps the restored name when the sex is saved', async () => {
+    const { newPhone, runRestore } = await openBeforeRestore('/settings/profile');
+    fireEvent.press(screen.getByRole('radio', { name: 'Other' }));
+
+    await runRestore();
+    await pressButton('Save');
+
+    expect(await getProfile(newPhone)).toMatchObject({ ...PERSON, sex: 'other' });
+  });
+
+  test('keeps the restored QTc maximum when the minimum is saved', async () => {
+    const { newPhone, runRestore } = await openBeforeRestore('/settings/thresholds');
+    fireEvent.changeText(screen.getByLabelText('QTc Fridericia, minimum in ms'), '360');
+
+    await runRestore();
+    await pressButton('Save');
+
+    expect((await getThresholds(newPhone)).QTc).toMatchObject({ minMs: 360, maxMs: 473 });
+  });
 });
 
 test('signing out keeps the recordings', async () => {
