@@ -30,4 +30,6 @@ export interface Alert {
 export interface AlertListItem extends Alert {
   side: RangeSide;
   recordingStartedAt: number;
+  /** Whether the recording's markers are edited. */
+  edited: boolean;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { EditedBadge } from '@/components/measures/EditedBadge';
 import { RANGE_ICONS } from '@/components/measures/icons';
 import { Quantity } from '@/components/measures/Quantity';
 import { openRecording } from '@/components/recordings/openRecording';
@@ -49,7 +50,7 @@ export function AlertCard({
   ...settings
 }: AlertSettings & { alerts: AlertListItem[] }): ReactElement {
   const { t, formatDate } = useLocalizer();
-  const { recordingId, recordingStartedAt } = alerts[0];
+  const { recordingId, recordingStartedAt, edited } = alerts[0];
   const isUnread = alerts.some(({ read }) => !read);
   return (
     <Pressable
@@ -63,6 +64,7 @@ export function AlertCard({
           <Text className="grow text-secondary text-muted-foreground">
             {formatDate(recordingStartedAt, 'time')}
           </Text>
+          {edited && <EditedBadge />}
           {isUnread && <Badge tone="accent" label={t('alerts.new')} />}
         </View>
         <DisclosureIndicator />

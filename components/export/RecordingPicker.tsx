@@ -30,9 +30,10 @@ function formatQtc(localizer: Localizer, recording: RecordingSummary): string {
 }
 
 function getRowContent(localizer: Localizer, recording: RecordingSummary): RowContentProps {
-  const { quality, source, startedAt } = recording;
+  const { quality, edited, source, startedAt } = recording;
   const details = [
     quality !== 'good' && localizer.t(`measures.quality.${quality}`),
+    edited && localizer.t('measures.edited'),
     quality !== 'unreadable' && formatQtc(localizer, recording),
   ];
   return {

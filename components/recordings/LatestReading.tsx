@@ -1,9 +1,9 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { MedianBeatChart } from '@/components/charts/MedianBeatChart';
+import { EditedBadge } from '@/components/measures/EditedBadge';
 import { MeasureCaption } from '@/components/measures/MeasureCaption';
 import { MeasureValue } from '@/components/measures/MeasureValue';
 import { Quantity } from '@/components/measures/Quantity';
@@ -63,7 +63,7 @@ export function LatestReading({ recording }: { recording: RecordingListItem }): 
       {(quality === 'noisy' || edited) && (
         <View className="flex-row flex-wrap gap-1.5">
           {quality === 'noisy' && <Badge tone="warning" label={t('measures.quality.noisy')} />}
-          {edited && <Badge icon={Pencil} label={t('measures.edited')} />}
+          {edited && <EditedBadge />}
         </View>
       )}
       <View className="mt-1 flex-row flex-wrap justify-between gap-x-1.5 gap-y-2 border-t border-border pt-3">

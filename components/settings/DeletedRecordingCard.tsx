@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { EditedBadge } from '@/components/measures/EditedBadge';
 import { MeasureValue } from '@/components/measures/MeasureValue';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -32,6 +33,7 @@ export function DeletedRecordingCard({
         <Text className="grow text-secondary text-muted-foreground">
           {formatDate(recording.startedAt, 'time')}
         </Text>
+        {recording.edited && <EditedBadge />}
         <Badge
           tone={dayCount <= WARNING_DAY_COUNT ? 'warning' : 'neutral'}
           label={t('settings.deleted.daysLeft', {

@@ -34,16 +34,14 @@ export async function replaceAlerts(
 
 /** Returns the alerts of recordings that are not deleted, newest recording first. */
 export async function selectAlerts(sql: SqlExecutor): Promise<AlertListItem[]> {
-  const rows = await sql.selectRows<
-    Row<Alert> & { recordingStartedAt: number; outOfRange: string }
-  >(
-    `SELECT alerts.*, startedAt AS recordingStartedAt, outOfRange
+  const rows = await sql.selectRows<Row<Omit<AlertListItem, 'side'>> & { outOfRange: string }>(
+    `SELECT alerts.*, startedAt AS recordingStartedAt, edited, outOfRange
      FROM ${VISIBLE_ALERTS} JOIN analyses USING (recordingId)
      ORDER BY startedAt DESC, alerts.id DESC`,
   );
   return rows.flatMap(({ outOfRange, ...row }) => {
     const side = getRangeSide(JSON.parse(outOfRange), row.measure);
-    return side ? [{ ...row, read: row.read === 1, side }] : [];
+    return side ? [{ ...row, read: row.read === 1, edited: row.edited === 1, side }] : [];
   });
 }
 
