@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import { Footer } from '@/components/layout/Footer';
 import { ScrollContent } from '@/components/layout/ScrollContent';
+import { mergeClasses } from '@/components/ui/mergeClasses';
 import { Text } from '@/components/ui/Text';
+import { allowsLetterSpacing } from '@/lib/i18n/letterSpacing';
 
 interface StepLayoutProps {
   illustration: ReactElement;
@@ -31,7 +33,13 @@ export function StepLayout({
         <View className="h-28 max-h-[228px] grow">{illustration}</View>
         <View className="items-start gap-2 pt-1">
           {overline}
-          <Text role="heading" className="max-w-full font-bold text-display tracking-[-0.8px]">
+          <Text
+            role="heading"
+            className={mergeClasses(
+              'max-w-full font-bold text-display',
+              allowsLetterSpacing(title) && 'tracking-[-0.8px]',
+            )}
+          >
             {title}
           </Text>
           <Text className="max-w-full text-muted-foreground">{body}</Text>

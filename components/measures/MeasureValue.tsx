@@ -19,7 +19,11 @@ interface MeasureValueProps {
 /** A measure's label above its value, with an arrow and in red when it is out of range. */
 export function MeasureValue({ measureKey, values }: MeasureValueProps): ReactElement {
   const localizer = useLocalizer();
-  const label = getMeasureLabel(localizer.t, measureKey, values.qtcFormula);
+  // Four values share a row, which has no room for the full term in every language.
+  const label =
+    measureKey === 'HR'
+      ? localizer.t('measures.shortHeartRate')
+      : getMeasureLabel(localizer.t, measureKey, values.qtcFormula);
   const side = getRangeSide(values.outOfRange, measureKey);
   return (
     <View accessible aria-label={describeMeasure(localizer, values, measureKey)}>

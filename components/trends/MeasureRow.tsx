@@ -24,6 +24,9 @@ interface MeasureRowProps {
 
 const SPARKLINE_WIDTH_RATIO = 0.26;
 
+/** With large text the label becomes too wide to share a row with the sparkline. */
+const MIN_LABEL_WIDTH_PT = 88;
+
 /** Memoized, so that selecting a measure computes the statistics of one new row only. */
 export const MeasureRow = memo(function MeasureRow({
   trend,
@@ -32,16 +35,19 @@ export const MeasureRow = memo(function MeasureRow({
 }: MeasureRowProps): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const sparklineWidth = useWindowDimensions().width * SPARKLINE_WIDTH_RATIO;
+  const { width, fontScale } = useWindowDimensions();
   const statistics = computeMeasureStatistics(trend.recordings, measureKey);
   const { value } = selectMainStatistic(statistics);
   return (
     <Pressable
       role="button"
       onPress={() => onSelect(measureKey)}
-      className={mergeClasses(ROW_CLASSES, 'flex-wrap content-center gap-0 active:bg-muted')}
+      className={mergeClasses(
+        ROW_CLASSES,
+        'flex-wrap content-center justify-end gap-0 active:bg-muted',
+      )}
     >
-      <View className="max-w-full pe-1">
+      <View className="max-w-full grow pe-1" style={{ width: MIN_LABEL_WIDTH_PT * fontScale }}>
         <Text className="font-medium">{getMeasureLabel(t, measureKey, trend.qtcFormula)}</Text>
         {listRangeCounts(localizer, statistics).map(({ side, text }) => (
           <Text key={side} className="font-medium text-caption text-destructive">
@@ -54,11 +60,11 @@ export const MeasureRow = memo(function MeasureRow({
           </Text>
         )}
       </View>
-      <View className="grow flex-row items-center justify-end">
+      <View className="flex-row items-center">
         <Sparkline
           readings={statistics.readings}
           timeRange={trend.timeRange}
-          width={sparklineWidth}
+          width={width * SPARKLINE_WIDTH_RATIO}
         />
         <View className="min-w-[68px] items-end ps-1">
           <Quantity size="title" value={value} unit={t(MEASURES[measureKey].unitKey)} />

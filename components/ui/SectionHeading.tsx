@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { allowsLetterSpacing } from '@/lib/i18n/letterSpacing';
 
 import { mergeClasses } from './mergeClasses';
 import { Text } from './Text';
 
 export function SectionHeading({ title }: { title: string }): ReactElement {
-  const { language, isRtl } = useLocalizer();
-  // Letter spacing would break the joins of Arabic script.
-  const spacingClass = !isRtl && 'tracking-[0.5px]';
+  const { language } = useLocalizer();
   return (
     <Text
       role="heading"
       className={mergeClasses(
         'px-1 pb-2 pt-1 font-semibold text-caption text-muted-foreground',
-        spacingClass,
+        allowsLetterSpacing(title) && 'tracking-[0.5px]',
       )}
     >
       {title.toLocaleUpperCase(language)}

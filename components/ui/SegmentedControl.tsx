@@ -39,7 +39,7 @@ export function SegmentedControl<Value extends string | number>({
               void selectionAsync();
               onChange(option.value);
             }}
-            className="min-h-11 min-w-11 max-w-full grow p-[3px] active:opacity-60"
+            className="min-h-11 min-w-11 max-w-full shrink grow p-[3px] active:opacity-60"
           >
             <View
               className={mergeClasses(

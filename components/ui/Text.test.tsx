@@ -24,3 +24,15 @@ test('an axis label does not take the direction of a right-to-left layout', () =
 
   expect(screen.getByText('30 s')).not.toHaveStyle({ writingDirection: 'rtl' });
 });
+
+test('a value has tabular figures', () => {
+  render(<Text>411 ms</Text>);
+
+  expect(screen.getByText('411 ms')).toHaveStyle({ fontVariant: ['tabular-nums'] });
+});
+
+test('a hyphenated word keeps its narrow hyphen', () => {
+  render(<Text>QTc-Formel</Text>);
+
+  expect(screen.getByText('QTc-Formel')).not.toHaveStyle({ fontVariant: ['tabular-nums'] });
+});

@@ -1,8 +1,10 @@
-/** On a phone, text takes the layout's direction and `left` and `right` mirror with it. */
+/**
+ * On a phone, `left` and `right` mirror with the layout, and text without a `writingDirection`
+ * takes the direction of its first letter.
+ */
 const NATIVE_TEXT_DIRECTION_CSS = `
-  [dir='auto'] { direction: inherit }
-  body .text-left { text-align: start }
-  body .text-right { text-align: end }
+  .text-left[style*='direction: rtl'] { text-align: right }
+  .text-right[style*='direction: rtl'] { text-align: left }
 `;
 
 export function installPreviewStyles(): void {

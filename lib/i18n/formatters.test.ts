@@ -44,6 +44,10 @@ describe('formatDate', () => {
     expect(createFormatters('ar-EG', true).formatDate(TIMESTAMP, 'time')).toBe('20:12');
   });
 
+  test('keeps a time and its AM or PM on one line', () => {
+    expect(createFormatters('ar-SA', false).formatDate(TIMESTAMP, 'time')).toBe('8:12\u00a0م');
+  });
+
   test.each(['ar-SA-u-ca-islamic-umalqura', 'th-TH'])(
     'uses the Gregorian calendar in %s',
     (locale) => {

@@ -79,7 +79,9 @@ export function createFormatters(locale: string, uses24HourClock: boolean | null
       calendar: 'gregory',
       ...getDateOptions(style, uses24HourClock),
     });
-    return convertToWesternDigits(dateFormats[style].format(timestamp));
+    const text = convertToWesternDigits(dateFormats[style].format(timestamp));
+    // A line must not break between a time and its AM or PM.
+    return style === 'time' ? text.replaceAll(' ', '\u00a0') : text;
   }
 
   return { formatNumber, formatChange, formatDate };

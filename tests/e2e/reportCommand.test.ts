@@ -5,6 +5,8 @@ import { join } from 'node:path';
 
 import { strFromU8, unzipSync } from 'fflate';
 
+import { getReportText } from '../support/reports/render';
+
 const ROOT_DIRECTORY = join(__dirname, '..', '..');
 
 let directory: string;
@@ -47,6 +49,14 @@ test('an .html output holds the report with the given profile', () => {
   expect(readFileSync(join(directory, 'trend.html'), 'utf8')).toContain(
     '&lt;b&gt;A&amp;B&lt;/b&gt;',
   );
+});
+
+test('--language sets the number and time formats on either paper', () => {
+  runReport('--synthetic-count 1 --format ecg --language de --paper letter --output-file ecg.html');
+
+  const text = getReportText({ html: readFileSync(join(directory, 'ecg.html'), 'utf8') });
+  expect(text).toContain('0,5–40 Hz');
+  expect(text).toMatch(/ \d\d:\d\d (?![AP]M)/);
 });
 
 test('an ECG batch past 50 pages is written as .zip, and the message says so', () => {

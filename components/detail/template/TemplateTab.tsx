@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { LeftToRight } from '@/components/ui/Direction';
@@ -19,8 +19,12 @@ import { MissingMarker } from './MissingMarker';
 import { TemplateChart } from './TemplateChart';
 import { useMarkerEditor } from './useMarkerEditor';
 
+/** Up to this text size, long marker names take two lines and the picker stays one row. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
+
 function TemplateEditor({ thresholds }: { thresholds: Thresholds }): ReactElement {
   const { t } = useLocalizer();
+  const { fontScale } = useWindowDimensions();
   const { analysis } = useDetail();
   const { beat, liveMarkers, selectedName, actions } = useMarkerEditor();
   const isPlaced = beat.markers[selectedName] !== null;
@@ -39,6 +43,7 @@ function TemplateEditor({ thresholds }: { thresholds: Thresholds }): ReactElemen
           options={MARKER_NAMES.map((value) => ({ value, label: t(`measures.markers.${value}`) }))}
           value={selectedName}
           onChange={actions.selectMarker}
+          className={fontScale <= MAX_SINGLE_ROW_FONT_SCALE ? 'flex-nowrap' : undefined}
         />
       </LeftToRight>
       {isPlaced ? (

@@ -1,3 +1,4 @@
+import { createLocalizer } from '@/lib/i18n/localizer';
 import { DISABLED_THRESHOLDS } from '@/tests/support/reports/cases';
 import { createDailyRecordings } from '@/tests/support/reports/recordings';
 import { getReportText, renderTrend } from '@/tests/support/reports/render';
@@ -64,4 +65,13 @@ test('labels that read the same are counted together', () => {
   );
 
   expect(summary).toContain('Labels given by the watch: Inconclusive (2), Sinus Rhythm (1).');
+});
+
+test.each(['ja', 'zh-Hans', 'zh-Hant'])('in %s no space separates two sentences', (code) => {
+  const localizer = createLocalizer(code, { regionCode: null, uses24HourClock: true });
+  const secondSentence = localizer.t('report.summary.noLevelReached', { lowerLevel: 480 });
+
+  expect(getSummary([479, 400], { localizer })).toContain(
+    `。${secondSentence.replace(/\s/g, ' ')}`,
+  );
 });
