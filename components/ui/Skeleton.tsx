@@ -22,7 +22,7 @@ export function Skeleton({ className }: { className: string }): ReactElement {
   }, [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View style={pulseStyle}>
+    <Animated.View testID="skeleton" style={pulseStyle}>
       <View className={mergeClasses('rounded-lg bg-muted', className)} />
     </Animated.View>
   );

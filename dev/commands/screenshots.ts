@@ -83,6 +83,10 @@ async function captureState(
     if (textScale) await page.addStyleTag({ content: createTextScaleCss(textScale) });
     await page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
     await state.reachState?.(page);
+    if (!state.isLoading) {
+      const skeletons = page.getByTestId('skeleton').filter({ visible: true });
+      await skeletons.first().waitFor({ state: 'detached' });
+    }
     for (const width of widths) {
       await emulatePhone(page, width);
       const nameParts = [state.name, width, locale, textScale && `x${textScale}`];

@@ -21,7 +21,6 @@ async function scrollList(page: Page, offsetPt: number): Promise<void> {
 
 /** Each of these scenarios opens in the state that it is named after. */
 const LAUNCH_SCENARIOS = [
-  'loading',
   'access-declined',
   'denied',
   'empty',
@@ -51,6 +50,7 @@ export const RECORDINGS_STATES: ScreenState[] = [
     scenario: 'no-source',
     reachState: (page) => page.getByText('No watch is connected').waitFor(),
   },
+  { name: 'recordings-loading', scenario: 'loading', isLoading: true },
   ...LAUNCH_SCENARIOS.map((scenario) => ({ name: `recordings-${scenario}`, scenario })),
   {
     name: 'recordings-importing',
