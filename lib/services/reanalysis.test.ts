@@ -44,6 +44,36 @@ test('keeps an edit', async () => {
   });
 });
 
+describe('an edit of some markers', () => {
+  /** `previousMarkers` are what the previous version found, and `edits` what the user moved. */
+  async function reanalyzeEdit(previousMarkers, edits) {
+    const { dependencies, recordingId } = await createImportedHistory();
+    const { markers: currentMarkers } = await getAnalysis(dependencies, recordingId);
+    const automaticMarkers = { ...currentMarkers, ...previousMarkers };
+    await storeAsPreviousVersion(dependencies, recordingId, {
+      edited: true,
+      automaticMarkers,
+      markers: { ...automaticMarkers, ...edits },
+    });
+    await reanalyzeOutdatedRecordings(dependencies);
+    return getAnalysis(dependencies, recordingId);
+  }
+
+  test('leaves the other markers to the new version', async () => {
+    const edits = { pOn: null, pOff: null };
+
+    const { markers, automaticMarkers } = await reanalyzeEdit({ tEnd: 300 }, edits);
+
+    expect(markers).toEqual({ ...automaticMarkers, ...edits });
+  });
+
+  test('keeps the other markers when the new ones would be out of order', async () => {
+    const { markers } = await reanalyzeEdit({ pOff: -50 }, { pOn: -70 });
+
+    expect(markers).toMatchObject({ pOn: -70, pOff: -50 });
+  });
+});
+
 test('keeps edited markers on the same points of the wave when the R peak moves', async () => {
   const { dependencies, recordingId } = await createImportedHistory([
     createEcgFixture({ sampleRateHz: 500 }),

@@ -3,7 +3,7 @@ import { bisectCenter, median } from 'd3-array';
 
 import { selectIdsBelowVersion } from '@/lib/db/analyses';
 import { selectRecordingDetail, upsertRecordingDetail } from '@/lib/db/recordingDetails';
-import { ANALYSIS_VERSION, MARKER_NAMES } from '@/lib/ecg';
+import { ANALYSIS_VERSION, areMarkersValid, MARKER_NAMES } from '@/lib/ecg';
 import type { Analysis } from '@/types/analysis';
 import type { ServiceDependencies } from '@/types/dependencies';
 import type { RecordingDetail } from '@/types/recording';
@@ -12,8 +12,6 @@ import { analyzeRecording, applyMarkers } from './analysis';
 import { evaluateRecordings } from './evaluation';
 import { loadSamples } from './samples';
 import { yieldToUi } from './yieldToUi';
-
-type MarkerEdit = Pick<Analysis, 'edited' | 'markers' | 'markersUpdatedAt' | 'rPeaksIdx'>;
 
 const reanalysisMutex = new Mutex();
 
@@ -29,14 +27,20 @@ function getPeakShiftMs(previousPeaksIdx: number[], target: RecordingDetail): nu
 /**
  * Applies an edit that was made on another analysis of the same samples. Markers are relative to
  * the R peak, so they are shifted to stay on the same points of the wave if that peak has moved.
+ * Markers that the user left alone come from `target`, unless the combination is invalid.
  */
-export function transferMarkerEdit(edit: MarkerEdit, target: RecordingDetail): Analysis {
+export function transferMarkerEdit(edit: Analysis, target: RecordingDetail): Analysis {
   if (!edit.edited) return applyMarkers(target.analysis, null, edit.markersUpdatedAt);
   const shiftMs = getPeakShiftMs(edit.rPeaksIdx, target);
-  const markers = { ...edit.markers };
+  const shiftedMarkers = { ...edit.markers };
+  const combinedMarkers = { ...target.analysis.automaticMarkers };
   for (const name of MARKER_NAMES) {
-    if (markers[name] !== null) markers[name] -= shiftMs;
+    if (shiftedMarkers[name] !== null) shiftedMarkers[name] -= shiftMs;
+    const isEdited = edit.markers[name] !== edit.automaticMarkers[name];
+    if (isEdited) combinedMarkers[name] = shiftedMarkers[name];
   }
+  const isValid = areMarkersValid({ ...target.analysis, markers: combinedMarkers });
+  const markers = isValid ? combinedMarkers : shiftedMarkers;
   return applyMarkers(target.analysis, markers, edit.markersUpdatedAt);
 }
 

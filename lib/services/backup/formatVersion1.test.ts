@@ -21,7 +21,7 @@ const EXPECTED_DATA = {
         sampleRateHz: 250,
         notes: 'Started sotalol 80 mg. Schwindel 😵',
       },
-      analysis: { edited: true, qtMs: 487 },
+      analysis: { edited: true, markers: { tEnd: 447 } },
       samplesHash: '2e24a0c623a969db3fa600728ecc40b7d6db6edefa1c3f4e19ad64b0fc1f1e96',
     },
   ],
