@@ -73,7 +73,6 @@ export function Header({
           )}
           {subtitle && (
             <Text
-              numberOfLines={2}
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               className="text-center text-caption text-muted-foreground"
             >

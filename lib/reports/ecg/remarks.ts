@@ -4,7 +4,7 @@ import { MARKER_NAMES } from '@/lib/ecg';
 import { getMissingValueReason } from '@/lib/measures/labels';
 import type { RecordingDetail } from '@/types/recording';
 
-import { joinText, type RichText, translateRichText } from '../layout/text';
+import { joinSentences, type RichText, translateRichText } from '../layout/text';
 import { describeMarkerChange, getAutomaticValues } from '../parts/edits';
 import { listParameters, type Parameter } from '../parts/parameters';
 import { formatList } from '../parts/phrases';
@@ -72,12 +72,12 @@ function describeAnalysis(settings: RenderSettings, detail: RecordingDetail): Ri
     ...describeMissingValues(settings, detail, parameters),
     analysis.edited && describeEdit(settings, detail, parameters),
   ];
-  return joinText(sentences, ' ');
+  return joinSentences(sentences);
 }
 
 /** Returns the remarks on signal quality, missing values, edits and damaged samples. */
 export function writeRemarks(settings: RenderSettings, item: EcgReportItem): RichText {
   const damage =
     !item.samplesUv && translateRichText(settings.localizer.t, 'ecgReport.remarks.damaged');
-  return joinText([describeAnalysis(settings, item), damage], ' ');
+  return joinSentences([describeAnalysis(settings, item), damage]);
 }

@@ -76,6 +76,14 @@ export function joinText(items: (Text | false | null)[], separator: string): Ric
   };
 }
 
+/** No space follows the full stop of Chinese and Japanese, whose glyph includes one. */
+export function joinSentences(sentences: (RichText | false)[]): RichText {
+  const hasWideFullStop = sentences.some(
+    (sentence) => sentence && sentence.plainText.endsWith('。'),
+  );
+  return joinText(sentences, hasWideFullStop ? '' : ' ');
+}
+
 /** Separates phrases by dots. On a right-to-left page, a Latin one such as "25 mm/s" stays whole. */
 export function joinPhrases(phrases: (Text | false | null)[]): RichText {
   const isolatedPhrases = phrases.map((phrase) => {

@@ -5,7 +5,14 @@ import type { Localizer } from '@/lib/i18n/localizer';
 import { isGoodReading } from '@/lib/trends/readings';
 
 import type { Series, TrendModel } from './model';
-import { joinText, type RichText, styleText, type Text, translateRichText } from '../layout/text';
+import {
+  joinSentences,
+  joinText,
+  type RichText,
+  styleText,
+  type Text,
+  translateRichText,
+} from '../layout/text';
 import { formatNumberRange, formatWatchLabel } from '../parts/phrases';
 
 type SummaryKey<Key = ParseKeys> = Key extends `report.summary.${infer Name}` ? Name : never;
@@ -170,12 +177,6 @@ function translateSentence({ localizer }: TrendModel, [key, values = {}]: Senten
   );
 }
 
-/** No space follows the full stop of Chinese and Japanese, whose glyph includes one. */
-function translateParagraph(model: TrendModel, sentences: Sentence[]): RichText {
-  const texts = sentences.map((sentence) => translateSentence(model, sentence));
-  return joinText(texts, texts[0].plainText.endsWith('。') ? '' : ' ');
-}
-
 /** Returns the bullet points of the analysis summary. They state facts and interpret none. */
 export function writeSummary(model: TrendModel): RichText[] {
   return [
@@ -187,5 +188,7 @@ export function writeSummary(model: TrendModel): RichText[] {
     describeWatchLabels(model),
   ]
     .filter((sentences) => sentences.length > 0)
-    .map((sentences) => translateParagraph(model, sentences));
+    .map((sentences) =>
+      joinSentences(sentences.map((sentence) => translateSentence(model, sentence))),
+    );
 }
