@@ -67,9 +67,12 @@ export function renderTrendReport(input: TrendReportInput, context: ReportContex
   );
 }
 
-/** Returns how many pages `renderEcgReport` gives to `recording` when its samples are intact. */
-export function countEcgReportPages(recording: Recording, settings: ReportSettings): number {
-  return countRecordingPages(redactSettings(settings), redactNotes(recording, settings.privacy));
+/** Returns how many pages `renderEcgReport` gives to each recording whose samples are intact. */
+export function countEcgReportPages(recordings: Recording[], settings: ReportSettings): number[] {
+  const renderSettings = redactSettings(settings);
+  return recordings.map((recording) =>
+    countRecordingPages(renderSettings, redactNotes(recording, settings.privacy)),
+  );
 }
 
 /** Starts each of `items` on a new page, in the given order. */

@@ -23,7 +23,7 @@ test.each([
 ])('counts and renders the same pages for %s', (_, options, expectedCount) => {
   const item = createRecording(options);
 
-  expect(countEcgReportPages(item.recording, createReportContext())).toBe(expectedCount);
+  expect(countEcgReportPages([item.recording], createReportContext())).toEqual([expectedCount]);
   expect(renderEcg([item]).pageCount).toBe(expectedCount);
 });
 

@@ -27,8 +27,8 @@ interface Part {
 /** Keeps the pages of each recording in one part. */
 function splitIntoParts(recordings: Recording[], settings: ReportSettings): Part[] {
   const parts: Part[] = [];
-  for (const recording of recordings) {
-    const pageCount = countEcgReportPages(recording, settings);
+  for (const [index, pageCount] of countEcgReportPages(recordings, settings).entries()) {
+    const recording = recordings[index];
     const lastPart = parts.at(-1);
     if (lastPart && lastPart.pageCount + pageCount <= MAX_PDF_PAGE_COUNT) {
       lastPart.recordings.push(recording);
