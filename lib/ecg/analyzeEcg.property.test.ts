@@ -8,40 +8,40 @@ import { areMarkersValid } from './markers';
 
 fc.configureGlobal({ seed: 1, numRuns: 100 });
 
-const between = (min, max) => fc.integer({ min, max });
-const sampleRates = between(10_000, 200_000).map((centihertz) => centihertz / 100);
+const createIntegerArbitrary = (min, max) => fc.integer({ min, max });
+const sampleRates = createIntegerArbitrary(10_000, 200_000).map((centihertz) => centihertz / 100);
 
 const cleanOptions = fc.record({
   seed: fc.nat(),
-  hrBpm: between(45, 85),
-  prMs: between(130, 200),
-  qrsMs: between(80, 130),
-  qtMs: between(350, 450),
-  rAmplitudeUv: between(500, 1500),
-  tAmplitudeUv: between(120, 400),
+  hrBpm: createIntegerArbitrary(45, 85),
+  prMs: createIntegerArbitrary(130, 200),
+  qrsMs: createIntegerArbitrary(80, 130),
+  qtMs: createIntegerArbitrary(350, 450),
+  rAmplitudeUv: createIntegerArbitrary(500, 1500),
+  tAmplitudeUv: createIntegerArbitrary(120, 400),
 });
 
 const extremeSignals = fc
   .record({
     seed: fc.nat(),
     sampleRateHz: sampleRates,
-    durationS: between(0, 20),
-    hrBpm: between(25, 250),
-    prMs: between(110, 400),
-    qrsMs: between(40, 190),
-    qtMs: between(200, 800),
-    pAmplitudeUv: between(-400, 400),
-    rAmplitudeUv: between(-5000, 5000),
-    tAmplitudeUv: between(-1500, 1500),
-    muscleNoiseUv: between(0, 200),
-    wanderUv: between(0, 3000),
-    startupArtifactUv: between(-10_000, 10_000),
+    durationS: createIntegerArbitrary(0, 20),
+    hrBpm: createIntegerArbitrary(25, 250),
+    prMs: createIntegerArbitrary(110, 400),
+    qrsMs: createIntegerArbitrary(40, 190),
+    qtMs: createIntegerArbitrary(200, 800),
+    pAmplitudeUv: createIntegerArbitrary(-400, 400),
+    rAmplitudeUv: createIntegerArbitrary(-5000, 5000),
+    tAmplitudeUv: createIntegerArbitrary(-1500, 1500),
+    muscleNoiseUv: createIntegerArbitrary(0, 200),
+    wanderUv: createIntegerArbitrary(0, 3000),
+    startupArtifactUv: createIntegerArbitrary(-10_000, 10_000),
     rrIrregularity: fc.constantFrom(0, 0.1, 0.5),
   })
   .map(generateEcg);
 
 const clippedSignals = fc
-  .tuple(extremeSignals, between(0, 1000))
+  .tuple(extremeSignals, createIntegerArbitrary(0, 1000))
   .map(([signal, limitUv]) =>
     mapSignal(signal, (valueUv) => Math.max(-limitUv, Math.min(limitUv, valueUv))),
   );
@@ -116,7 +116,7 @@ test('polarity moves no interval', () => {
 
 test('an offset moves no interval by more than 1 ms', () => {
   fc.assert(
-    fc.property(cleanOptions, between(-100_000, 100_000), (options, offsetUv) => {
+    fc.property(cleanOptions, createIntegerArbitrary(-100_000, 100_000), (options, offsetUv) => {
       const signal = generateEcg(options);
       const shiftedSignal = mapSignal(signal, (valueUv) => valueUv + offsetUv);
       expectSameIntervals(analyzeEcg(shiftedSignal), analyzeEcg(signal), 1);

@@ -11,8 +11,6 @@ const DATE_STYLES = {
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   /** Fri, 8 Jan 2027 */
   weekdayDate: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
-  /** Jan */
-  month: { month: 'short' },
   /** Jan 2027 */
   monthYear: { month: 'short', year: 'numeric' },
   /** January 2027 */

@@ -14,7 +14,7 @@ export async function getRedirectUrl(url: string, options?: RequestInit) {
 /** Creates an account on the Withings mock that no other test shares. */
 export async function createMockAccount(items = createHeartItems(2, Date.now())) {
   const { userId } = await sendControlRequest({ addItems: items });
-  const update = (request: ControlRequest) => sendControlRequest({ ...request, userId });
+  const updateAccount = (request: ControlRequest) => sendControlRequest({ ...request, userId });
 
   /** Submits the consent form and returns the callback URL that Withings redirects to. */
   const submitConsent = (authorizationUrl: string, decision = 'allow') =>
@@ -25,16 +25,16 @@ export async function createMockAccount(items = createHeartItems(2, Date.now()))
 
   return {
     items,
-    update,
+    update: updateAccount,
     submitConsent,
     /** Acts as the auth browser, and returns the app URL at which the flow ends. */
     completeConsent: async (authorizationUrl: string, decision?: string) =>
       getRedirectUrl(await submitConsent(authorizationUrl, decision)),
     queueStatuses: (operation: Operation, statuses: number[]) =>
-      update({ addFaults: statuses.map((status) => ({ operation, reply: { status } })) }),
-    getRequestLog: async () => (await update({})).requestLog,
+      updateAccount({ addFaults: statuses.map((status) => ({ operation, reply: { status } })) }),
+    getRequestLog: async () => (await updateAccount({})).requestLog,
     countRequests: async (operation: Operation) =>
-      (await update({})).requestLog.filter((logged) => logged === operation).length,
+      (await updateAccount({})).requestLog.filter((logged) => logged === operation).length,
   };
 }
 
