@@ -36,14 +36,17 @@ module.exports = defineConfig([
   globalIgnores(['output', 'functions/build', '**/.expo']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      'import/resolver': { typescript: true },
+      // dev/ has its own package.json, so its imports of the app would count as external.
+      'import/internal-regex': '^@/',
+    },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

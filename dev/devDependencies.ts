@@ -1,8 +1,3 @@
-import { createCloudServices } from '@/lib/firebase';
-import { createDeviceDependencies } from '@/lib/platform';
-import { createKeyValueStore } from '@/lib/platform/keyValueStore';
-import { openSqlConnection } from '@/lib/platform/sqlConnection';
-import type { AppDependencies } from '@/types/dependencies';
 import Constants from 'expo-constants';
 import {
   browserLocalPersistence,
@@ -11,6 +6,12 @@ import {
   type Persistence,
 } from 'firebase/auth';
 import { Platform } from 'react-native';
+
+import { createCloudServices } from '@/lib/firebase';
+import { createDeviceDependencies } from '@/lib/platform';
+import { createKeyValueStore } from '@/lib/platform/keyValueStore';
+import { openSqlConnection } from '@/lib/platform/sqlConnection';
+import type { AppDependencies } from '@/types/dependencies';
 
 import { createEmulatorClients } from './account/emulatorClients';
 import { type CsvEcg, createFakeEcg } from './appleHealth/csvEcg';

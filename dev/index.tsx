@@ -1,7 +1,8 @@
-import { App } from '@/components/App';
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { type ReactElement, use } from 'react';
+
+import { App } from '@/components/App';
 
 import { createDevDependencies } from './devDependencies';
 

@@ -1,8 +1,9 @@
-import { type FirebaseClients, initializeClients } from '@/lib/firebase';
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
+
+import { type FirebaseClients, initializeClients } from '@/lib/firebase';
 
 
 import { type BackendAddress, EMULATOR_PROJECT_ID } from '../backend/address';

@@ -1,6 +1,7 @@
-import type { Credentials } from '@/types/account';
 import { deleteApp } from 'firebase/app';
 import { createUserWithEmailAndPassword, inMemoryPersistence } from 'firebase/auth';
+
+import type { Credentials } from '@/types/account';
 
 
 import { createEmulatorClients } from './emulatorClients';

@@ -3,9 +3,9 @@ import { cp, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { MOCK_CLIENT_ID, MOCK_CLIENT_SECRET } from '@/dev/withings/credentials';
 import firebaseConfig from '@/firebase.json';
 
-import { MOCK_CLIENT_ID, MOCK_CLIENT_SECRET } from '@/dev/withings/credentials';
 
 import { type BackendAddress, getCallbackUrl } from './address';
 

@@ -1,7 +1,8 @@
-import type { DatePickerProps } from '@/types/device';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import type { CSSProperties, ReactElement } from 'react';
+
+import type { DatePickerProps } from '@/types/device';
 
 const INPUT_STYLE: CSSProperties = {
   colorScheme: 'light dark',

@@ -1,7 +1,8 @@
+import { base64 } from '@scure/base';
+
 import { createKeyValueStore } from '@/lib/platform/keyValueStore';
 import { loadReportFonts } from '@/lib/platform/reportFonts';
 import type { AppDependencies } from '@/types/dependencies';
-import { base64 } from '@scure/base';
 
 import { createBrowserDatabaseFile } from './databaseFile';
 import { BrowserDatePicker } from './DatePicker';

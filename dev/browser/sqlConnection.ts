@@ -1,7 +1,8 @@
 
+import { base64 } from '@scure/base';
+
 import { openSqlConnection } from '@/lib/platform/sqlConnection';
 import type { SqlConnection, SqlValue } from '@/types/storage';
-import { base64 } from '@scure/base';
 
 function encodeBlob(value: SqlValue): SqlValue {
   return value instanceof Uint8Array ? base64.encode(value) : value;

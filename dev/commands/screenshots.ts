@@ -1,9 +1,10 @@
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { TEXT_SIZES } from '@/lib/theme/typography';
 import type { Browser, Page } from 'playwright-core';
 import { z } from 'zod';
+
+import { TEXT_SIZES } from '@/lib/theme/typography';
 
 import { launchChromium } from '../node/chromium';
 import {

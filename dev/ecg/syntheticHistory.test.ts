@@ -1,5 +1,6 @@
-import { analyzeEcg, computeQtcMs } from '@/lib/ecg';
 import { max, pairs, rollup } from 'd3-array';
+
+import { analyzeEcg, computeQtcMs } from '@/lib/ecg';
 
 
 import { createSyntheticHistory } from './syntheticHistory';

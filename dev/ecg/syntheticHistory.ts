@@ -1,7 +1,8 @@
-import type { EcgHeader } from '@/types/healthStore';
 import { addMinutes } from 'date-fns/addMinutes';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
+
+import type { EcgHeader } from '@/types/healthStore';
 
 
 import { generateEcg, type EcgOptions } from './generateEcg';

@@ -1,7 +1,7 @@
+import { createFakeAuthBrowser } from '@/dev/standIns/withingsApi';
 import type { PlatformDependencies } from '@/types/dependencies';
 import type { ExportedFile, ShareSheet } from '@/types/files';
 
-import { createFakeAuthBrowser } from '@/dev/standIns/withingsApi';
 
 import { nodeCipher } from './cipher';
 import { loadReportFonts } from './reportFonts';

@@ -1,5 +1,6 @@
-import type { SqlConnection, SqlValue } from '@/types/storage';
 import initSqlJs from 'sql.js';
+
+import type { SqlConnection, SqlValue } from '@/types/storage';
 
 /** Opens an empty in-memory SQLite database. */
 export async function openSqlJsConnection(): Promise<SqlConnection> {

@@ -1,12 +1,13 @@
 import { extname, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { z } from 'zod';
+
 import { LANGUAGES } from '@/lib/i18n/languages';
 import type { Paper } from '@/lib/reports/paper';
 import { EXPORT_FORMATS, type ExportFormat } from '@/lib/services/export/types';
 import { MAX_NAME_LENGTH, SEXES } from '@/lib/services/personalDetailsSchema';
 import type { PersonalDetails } from '@/types/profile';
-import { z } from 'zod';
 
 export type ReportInput = { directory: string } | { syntheticCount: number };
 

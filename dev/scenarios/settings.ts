@@ -1,8 +1,9 @@
+import { subDays } from 'date-fns/subDays';
+
 import { DEFAULT_THRESHOLDS } from '@/lib/measures/thresholds';
 import { markAlertsRead } from '@/lib/services/alerts';
 import { deleteRecording } from '@/lib/services/deletion';
 import { saveThresholds } from '@/lib/services/thresholds';
-import { subDays } from 'date-fns/subDays';
 
 import type { DevDependencies, Scenario } from './scenario';
 import { completeFirstRun, seedHistory } from './seed';

@@ -1,5 +1,6 @@
-import type { Credentials } from '@/types/account';
 import type { Page } from 'playwright-core';
+
+import type { Credentials } from '@/types/account';
 
 import type { ScreenState } from './screenState';
 import { TEST_LOGINS } from '../account/testLogins';

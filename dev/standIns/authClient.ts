@@ -1,6 +1,7 @@
+import { createStore } from 'zustand/vanilla';
+
 import { CloudError } from '@/lib/backup/cloudError';
 import type { AuthClient, AuthUser, Credentials } from '@/types/account';
-import { createStore } from 'zustand/vanilla';
 
 /** By lower-case email address. */
 export type MemoryAccounts = Map<string, { uid: string; password: string }>;

@@ -1,7 +1,8 @@
+import { sort } from 'd3-array';
+
 import { CloudError } from '@/lib/backup/cloudError';
 import { getNextRevision } from '@/lib/backup/envelope';
 import type { DocumentFields, DocumentStore, DocumentWrite, StoredDocument } from '@/types/backup';
-import { sort } from 'd3-array';
 
 /** Of the security rules it has only the revision check. The emulator tests cover the others. */
 export function createMemoryDocumentStore(

@@ -1,5 +1,6 @@
-import type { ExportDirectory } from '@/types/files';
 import { concatBytes } from '@noble/hashes/utils.js';
+
+import type { ExportDirectory } from '@/types/files';
 
 export interface MemoryExportDirectory extends ExportDirectory {
   listUris(): string[];

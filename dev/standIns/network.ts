@@ -1,5 +1,6 @@
-import type { Network } from '@/types/device';
 import { createStore } from 'zustand/vanilla';
+
+import type { Network } from '@/types/device';
 
 export interface FakeNetwork extends Network {
   setOnline(isOnline: boolean): void;
