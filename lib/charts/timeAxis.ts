@@ -66,11 +66,13 @@ const TICK_UNITS: TickUnit[] = [
 /** The share of `minSpacing` that a label takes on each side of its tick. */
 const LABEL_HALF_WIDTH_RATIO = 0.4;
 
+export function getTickUnit({ from, to }: TimeRange): TickUnit {
+  return TICK_UNITS.filter(({ maxDurationMs }) => to - from <= maxDurationMs)[0];
+}
+
 /** Returns evenly spaced ticks on round times and dates whose labels stay inside the axis. */
 export function getTimeTicks({ from, to }: TimeRange, getX: Scale, minSpacing: number): TimeTick[] {
-  const [{ dateStyle, listDates, steps, getOrdinal }] = TICK_UNITS.filter(
-    ({ maxDurationMs }) => to - from <= maxDurationMs,
-  );
+  const { dateStyle, listDates, steps, getOrdinal } = getTickUnit({ from, to });
   const candidates = listDates({ start: from, end: to }).map((date) => ({
     date,
     x: getX(date.getTime()),

@@ -1,5 +1,6 @@
 import type { Rectangle } from '@/lib/charts/geometry';
 import { formatNoteMarker } from '@/lib/charts/noteMarkers';
+import { getTickUnit } from '@/lib/charts/timeAxis';
 import { layoutTrendChart, type TrendChartLayout } from '@/lib/charts/trendChart';
 import type { DateStyle } from '@/lib/i18n/formatters';
 
@@ -45,16 +46,22 @@ function renderValueAxis(
   });
 }
 
+/** A tick on a day has its year when the report's other dates have it. */
+function getTickStyle({ timeRange, dateStyle }: TrendModel): DateStyle {
+  const tickStyle = getTickUnit(timeRange).dateStyle;
+  return tickStyle === 'dayMonth' ? dateStyle : tickStyle;
+}
+
 function renderTimeAxis(
-  { localizer, dateStyle: dayStyle }: TrendModel,
+  model: TrendModel,
   { timeTicks }: TrendChartLayout,
   { heightPt }: ChartOptions,
 ): Markup[] {
   return timeTicks.map(
-    ({ x, timestamp, dateStyle }) => markup`
+    ({ x, timestamp }) => markup`
       <path class="tick" d="M${x},${heightPt - TIME_LABEL_HEIGHT_PT}v${TICK_LENGTH_PT}"/>
       <text x="${x}" y="${heightPt - TICK_LENGTH_PT}">
-        ${localizer.formatDate(timestamp, dateStyle === 'dayMonth' ? dayStyle : dateStyle)}
+        ${model.localizer.formatDate(timestamp, getTickStyle(model))}
       </text>`,
   );
 }
@@ -90,7 +97,7 @@ function renderPlot(model: TrendModel, series: Series, options: ChartOptions): M
     width: options.widthPt - VALUE_LABEL_WIDTH_PT,
     height: bottom - top,
   };
-  const labelStyles: DateStyle[] = ['time', model.dateStyle, 'monthYear'];
+  const labelStyles: DateStyle[] = ['time', getTickStyle(model), 'monthYear'];
   const labelWidthPt = Math.max(...labelStyles.map(model.measureDatePt));
   const layout = layoutTrendChart({
     readings: series.readings,

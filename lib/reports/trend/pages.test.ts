@@ -66,6 +66,12 @@ test('every date has its year when the period crosses one', () => {
   expect(getReportText(renderTrend(recordings))).not.toMatch(/\d (Dec|Jan) (?!202[67])/);
 });
 
+test('the small charts of one year have a tick every quarter', () => {
+  const recordings = [360, 0].map((daysAgo) => createRecording({ daysAgo }));
+
+  expect(getReportText(renderTrend(recordings))).toContain('Apr 2026 Jul 2026 Oct 2026');
+});
+
 test('a row has both QTc formulas and flags only the selected one', () => {
   expect(getText([{ qtMs: 440, hrBpm: 75 }])).toContain('Apple 75 104 158 92 348 440 ↑ 474 492');
 });
