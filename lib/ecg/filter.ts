@@ -10,7 +10,9 @@ const MAX_CUTOFF_RATE_RATIO = 0.4;
 
 /**
  * Runs a high-pass section and two low-pass sections in one loop. This is the hottest code of the
- * analysis, and without a JIT one loop takes a third less time than three.
+ * analysis, and without a JIT one loop takes a third less time than three. Their numerators,
+ * (1 − z⁻¹)² (1 + z⁻¹)⁴ together, are regrouped as (1 − z⁻²), (1 − z⁻²) and (1 + z⁻¹)², which
+ * saves four operations per sample.
  */
 function filterInPlace(samples: Float64Array, [highPass, firstLow, secondLow]: Biquad[]): void {
   const gain = highPass.gain * firstLow.gain * secondLow.gain;
@@ -25,13 +27,13 @@ function filterInPlace(samples: Float64Array, [highPass, firstLow, secondLow]: B
   const { length } = samples;
   for (let index = 0; index < length; index++) {
     const input = samples[index] - offset;
-    const highOutput = input + highState1;
-    highState1 = highState2 - 2 * input - highA1 * highOutput;
-    highState2 = input - highA2 * highOutput;
+    const highOutput = input - highState1;
+    highState1 = highState2 + highA1 * highOutput;
+    highState2 = input + highA2 * highOutput;
 
-    const firstOutput = highOutput + firstState1;
-    firstState1 = firstState2 + 2 * highOutput - firstA1 * firstOutput;
-    firstState2 = highOutput - firstA2 * firstOutput;
+    const firstOutput = highOutput - firstState1;
+    firstState1 = firstState2 + firstA1 * firstOutput;
+    firstState2 = highOutput + firstA2 * firstOutput;
 
     const secondOutput = firstOutput + secondState1;
     secondState1 = secondState2 + 2 * firstOutput - secondA1 * secondOutput;

@@ -33,6 +33,17 @@ function getMedianOfUnion(first: Float64Array, second: Float64Array): number {
   return first.length > second.length ? lower : (lower + upper) / 2;
 }
 
+/** Fills `column` with each waveform's value at `sampleIndex`, in ascending order, and returns it. */
+function sortColumn(
+  waveformsUv: Float64Array[],
+  sampleIndex: number,
+  column: Float64Array,
+): Float64Array {
+  const { length } = waveformsUv;
+  for (let index = 0; index < length; index++) column[index] = waveformsUv[index][sampleIndex];
+  return column.sort();
+}
+
 export interface MedianWaveforms {
   medianUv: Float64Array;
   /** The medians of the even and of the odd waveforms: two independent views of the same shape. */
@@ -42,19 +53,16 @@ export interface MedianWaveforms {
 /** Returns the sample-by-sample medians of equally long waveforms. */
 export function computeMedianWaveforms(waveformsUv: Float64Array[]): MedianWaveforms {
   const { length } = waveformsUv[0];
-  const count = waveformsUv.length;
-  const evenColumn = new Float64Array(Math.ceil(count / 2));
-  const oddColumn = new Float64Array(Math.floor(count / 2));
+  const evenWaveformsUv = waveformsUv.filter((_, index) => index % 2 === 0);
+  const oddWaveformsUv = waveformsUv.filter((_, index) => index % 2 === 1);
+  const evenColumn = new Float64Array(evenWaveformsUv.length);
+  const oddColumn = new Float64Array(oddWaveformsUv.length);
   const medianUv = new Float64Array(length);
   const evenUv = new Float64Array(length);
   const oddUv = new Float64Array(length);
   for (let sampleIndex = 0; sampleIndex < length; sampleIndex++) {
-    for (let index = 0; index < count; index++) {
-      const column = index % 2 === 0 ? evenColumn : oddColumn;
-      column[index >> 1] = waveformsUv[index][sampleIndex];
-    }
-    evenUv[sampleIndex] = getMedianOfSorted(evenColumn.sort());
-    oddUv[sampleIndex] = getMedianOfSorted(oddColumn.sort());
+    evenUv[sampleIndex] = getMedianOfSorted(sortColumn(evenWaveformsUv, sampleIndex, evenColumn));
+    oddUv[sampleIndex] = getMedianOfSorted(sortColumn(oddWaveformsUv, sampleIndex, oddColumn));
     medianUv[sampleIndex] = getMedianOfUnion(evenColumn, oddColumn);
   }
   return { medianUv, halvesUv: [evenUv, oddUv] };

@@ -21,10 +21,13 @@ export function resampleEcg({ samplesUv, sampleRateHz }: EcgSignal): Float64Arra
   let inputIndex = 0;
   // The first period starts before the recording does, so the first sample is extended over it.
   let area = (samplesUv[0] * (step - 1)) / 2;
+  const firstPeriodEnd = (step + 1) / 2;
   for (let outputIndex = 0; outputIndex < outputLength; outputIndex++) {
-    const periodEnd = (outputIndex + 0.5) * step + 0.5;
-    while (inputIndex + 1 <= periodEnd) area += samplesUv[inputIndex++];
-    const partialArea = (periodEnd - inputIndex) * samplesUv[inputIndex];
+    const periodEnd = firstPeriodEnd + outputIndex * step;
+    // Without a JIT, `| 0` truncates several times faster than a call to Math.floor.
+    const partialIndex = periodEnd | 0;
+    while (inputIndex < partialIndex) area += samplesUv[inputIndex++];
+    const partialArea = (periodEnd - partialIndex) * samplesUv[partialIndex];
     outputUv[outputIndex] = (area + partialArea) / step;
     area = -partialArea;
   }

@@ -1,8 +1,12 @@
 /** Returns the index of the first maximum of `values` from `startIndex` to `endIndex`, inclusive. */
 export function findMaxIndex(values: Float64Array, startIndex: number, endIndex: number): number {
   let maxIndex = startIndex;
+  let maxValue = values[startIndex];
   for (let index = startIndex + 1; index <= endIndex; index++) {
-    if (values[index] > values[maxIndex]) maxIndex = index;
+    if (values[index] > maxValue) {
+      maxIndex = index;
+      maxValue = values[index];
+    }
   }
   return maxIndex;
 }
@@ -10,8 +14,12 @@ export function findMaxIndex(values: Float64Array, startIndex: number, endIndex:
 /** Returns the index of the first minimum of `values` from `startIndex` to `endIndex`, inclusive. */
 export function findMinIndex(values: Float64Array, startIndex: number, endIndex: number): number {
   let minIndex = startIndex;
+  let minValue = values[startIndex];
   for (let index = startIndex + 1; index <= endIndex; index++) {
-    if (values[index] < values[minIndex]) minIndex = index;
+    if (values[index] < minValue) {
+      minIndex = index;
+      minValue = values[index];
+    }
   }
   return minIndex;
 }
