@@ -25,6 +25,23 @@ function delineateLobes(lobes, overrides = {}) {
   );
 }
 
+/** Draws `lobes` with the previous and the next beat, `rrMs` away. */
+function delineateRhythm(lobes, rrMs) {
+  const beatUv = drawBeat(
+    [-rrMs, 0, rrMs].flatMap((shiftMs) =>
+      lobes.map(([startMs, endMs, amplitudeUv]) => [
+        startMs + shiftMs,
+        endMs + shiftMs,
+        amplitudeUv,
+      ]),
+    ),
+  );
+  return delineateTemplate(
+    { medianUv: beatUv, halvesUv: [beatUv, beatUv], beatsUv: [beatUv] },
+    rrMs,
+  );
+}
+
 test('includes a slurred S wave in the QRS complex', () => {
   const { markers } = delineateLobes([R_WAVE, [15, 75, -220], [45, 105, -220], T_WAVE]);
 
@@ -62,6 +79,42 @@ test('gives no T end when the odd and the even beats disagree on it', () => {
   const halvesUv = [drawBeat([R_WAVE, T_WAVE]), drawBeat([R_WAVE, [250, 470, 300]])];
 
   expect(delineateLobes([R_WAVE, T_WAVE], { halvesUv }).missingWaveReasons.t).toBe('notRepeatable');
+});
+
+test.each([
+  [
+    'notched',
+    [
+      [130, 380, 300],
+      [300, 530, 250],
+    ],
+  ],
+  [
+    'biphasic',
+    [
+      [130, 390, -400],
+      [290, 540, 300],
+    ],
+  ],
+])(
+  'gives no T end, rather than an early one, when a %s T wave reaches the next beat',
+  (_, lobes) => {
+    const { missingWaveReasons } = delineateRhythm([R_WAVE, ...lobes], 640);
+
+    expect(missingWaveReasons.t).toBe('overlapsNextBeat');
+  },
+);
+
+test('gives no T end when the next P wave lies on the T wave', () => {
+  const { missingWaveReasons } = delineateRhythm([[-290, -190, 110], R_WAVE, [90, 260, 200]], 500);
+
+  expect(missingWaveReasons.t).toBe('overlapsNextBeat');
+});
+
+test('does not take the tail of a very wide QRS complex for the T wave', () => {
+  const { markers } = delineateLobes([R_WAVE, [20, 110, -300], [110, 220, -500], [280, 500, 100]]);
+
+  expect(markers.tEnd).toBeGreaterThan(470);
 });
 
 test('spans both peaks of a notched P wave', () => {

@@ -1,11 +1,12 @@
 import type { MedianBeat, MissingWaveReasons } from '@/types/analysis';
 
 import { computeMedian } from '../median';
-import { ANALYSIS_RATE_HZ, SAMPLE_PERIOD_MS } from '../resample';
+import { ANALYSIS_RATE_HZ, SAMPLE_PERIOD_MS, toSampleCount } from '../resample';
 import { R_PEAK_INDEX, TEMPLATE_START_MS, type Template } from '../template';
-import { findPWave } from './pWave';
+import { findPWave, type PWave } from './pWave';
 import { findQrsBounds, measurePrLevelUv } from './qrsComplex';
-import { findTEnd } from './tWave';
+import { findTEnd, type TEnd } from './tWave';
+import type { WaveBounds } from './waveform';
 
 export interface Delineation extends MedianBeat {
   missingWaveReasons: MissingWaveReasons;
@@ -13,6 +14,8 @@ export interface Delineation extends MedianBeat {
 
 /** Bounds the search for P when there is no T end. It never becomes a marker. */
 const ASSUMED_QT_RR_RATIO = 0.55;
+/** A T wave that ends nearer than this to the next QRS complex can hide a P wave. */
+const P_ON_T_DISTANCE = toSampleCount(200);
 
 function toMarkerMs(templateIndex: number): number {
   // Adding 0 turns -0 into 0, so that a marker survives a JSON round trip unchanged.
@@ -34,19 +37,32 @@ export function createEmptyDelineation(templateUv: number[]): Delineation {
   };
 }
 
+/** Where T and the next P have merged, neither has a boundary that can be trusted. */
+function findTAndP(
+  template: Template,
+  qrs: WaveBounds,
+  rrLength: number,
+): { tEnd: TEnd; pWave: PWave } {
+  const tEnd = findTEnd(template, qrs, rrLength);
+  if (tEnd === 'overlapsNextBeat') return { tEnd, pWave: 'notFound' };
+  if (typeof tEnd !== 'number') {
+    const assumedTEndIndex = qrs.onsetIndex + ASSUMED_QT_RR_RATIO * rrLength;
+    return { tEnd, pWave: findPWave(template, qrs, assumedTEndIndex - rrLength) };
+  }
+
+  const pWave = findPWave(template, qrs, tEnd - rrLength);
+  const isPHidden = pWave === 'notFound' && qrs.onsetIndex + rrLength - tEnd < P_ON_T_DISTANCE;
+  return { tEnd: isPHidden ? 'overlapsNextBeat' : tEnd, pWave };
+}
+
 /** Places the five markers: QRS first, then T end after it, then P in the time that remains. */
 export function delineateTemplate(template: Template, medianRrMs: number): Delineation {
   const { medianUv } = template;
   const qrs = findQrsBounds(medianUv);
   if (!qrs) return createEmptyDelineation(toStoredTemplateUv(medianUv, computeMedian(medianUv)));
 
-  const rrLength = medianRrMs / SAMPLE_PERIOD_MS;
-  const tEnd = findTEnd(template, qrs, rrLength);
+  const { tEnd, pWave } = findTAndP(template, qrs, medianRrMs / SAMPLE_PERIOD_MS);
   const hasT = typeof tEnd === 'number';
-  const tEndIndex = hasT ? tEnd : qrs.onsetIndex + ASSUMED_QT_RR_RATIO * rrLength;
-  // A T wave that runs into the next beat would be mistaken for its P wave.
-  const pWave =
-    tEnd === 'overlapsNextBeat' ? 'notFound' : findPWave(template, qrs, tEndIndex - rrLength);
   const hasP = typeof pWave === 'object';
 
   return {

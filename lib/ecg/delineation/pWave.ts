@@ -4,7 +4,16 @@ import { computeMedian } from '../median';
 import { SAMPLE_PERIOD_MS, toSampleCount } from '../resample';
 import { findMaxIndex } from '../statistics';
 import type { Template } from '../template';
-import { computeLocalMean, smoothSegment, type Direction, type WaveBounds } from './waveform';
+import {
+  computeLocalMean,
+  QRS_CLEARANCE,
+  smoothSegment,
+  type Direction,
+  type WaveBounds,
+} from './waveform';
+
+/** The bounds of the P wave in the template, or the reason why there are none. */
+export type PWave = WaveBounds | NonNullable<MissingWaveReasons['p']>;
 
 interface PPeak {
   index: number;
@@ -12,13 +21,13 @@ interface PPeak {
   polarity: number;
 }
 
-const P_SMOOTHING_HZ = 20;
+const P_SMOOTHING_HZ = 15;
 
 const MAX_PR_LENGTH = toSampleCount(360);
 /** Even an accessory pathway conducts no faster, so a nearer deflection did not start this beat. */
 const MIN_PR_LENGTH = toSampleCount(80);
-const PROMINENCE_RADIUS = toSampleCount(80);
-const MIN_PROMINENCE_UV = 15;
+const PROMINENCE_RADIUS = toSampleCount(100);
+const MIN_PROMINENCE_UV = 20;
 /** Long enough to reach the baseline even from the far peak of a notched wave. */
 const CHORD_LENGTH = toSampleCount(140);
 
@@ -92,12 +101,8 @@ function isRepeatable(beatsUv: Float64Array[], peak: PPeak, bounds: WaveBounds):
  * Finds the P wave between the previous T end and QRS onset, and its feet by the triangle method.
  * That uses levels, where a slope threshold would stop at any notch of so small a wave.
  */
-export function findPWave(
-  template: Template,
-  qrs: WaveBounds,
-  previousTEndIndex: number,
-): WaveBounds | NonNullable<MissingWaveReasons['p']> {
-  const endIndex = Math.round(qrs.onsetIndex) - 1;
+export function findPWave(template: Template, qrs: WaveBounds, previousTEndIndex: number): PWave {
+  const endIndex = Math.round(qrs.onsetIndex) - QRS_CLEARANCE;
   const startIndex = Math.max(0, endIndex - MAX_PR_LENGTH, Math.ceil(previousTEndIndex) + 1);
   if (endIndex - startIndex < MIN_P_LENGTH) return 'notFound';
 

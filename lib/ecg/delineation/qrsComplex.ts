@@ -14,23 +14,25 @@ interface QrsSignals {
 }
 
 /** Damps the ringing that the steep 40 Hz low-pass leaves on both sides of the complex. */
-const QRS_SMOOTHING_SIGMA_MS = 7;
-/** Gives slope and curvature equal weight in a 25 Hz deflection. */
-const CURVATURE_WEIGHT = 1.5;
+const QRS_SMOOTHING_SIGMA_MS = 8;
+/** Gives slope and curvature equal weight in a 20 Hz deflection. */
+const CURVATURE_WEIGHT = 2;
 
 const CORE_RADIUS = toSampleCount(40);
 /** Reaches the end of a bundle branch block, but not the start of a P wave. */
 const OUTER_FLANK_RADIUS = toSampleCount(112);
 const MIN_FLANK_SLOPE_RATIO = 0.1;
-/** One millimetre on paper. */
-const MIN_FLANK_HEIGHT_UV = 100;
+/** About one millimetre on paper. */
+const MIN_FLANK_HEIGHT_UV = 95;
 
 // A reader sees the trace at a fixed gain, so the threshold has an absolute and a relative part.
 const QUIET_SLOPE_UV_PER_MS = 1.5;
-const QUIET_ACTIVITY_RATIO = 0.03;
-const QUIET_LENGTH = toSampleCount(8);
-const MAX_FLANK_LENGTH = toSampleCount(80);
-const THRESHOLD_GROWTH = 1.25;
+const ONSET_ACTIVITY_RATIO = 0.02;
+/** Higher, because the ST segment slopes, whereas the complex can start with a very small Q wave. */
+const OFFSET_ACTIVITY_RATIO = 0.045;
+/** The threshold has doubled this far from the outer flank, and rises steeply from there. */
+const FLANK_LENGTH = toSampleCount(56);
+const THRESHOLD_EXPONENT = 4;
 
 const MIN_QRS_LENGTH = toSampleCount(40);
 const PR_LEVEL_LENGTH = toSampleCount(24);
@@ -77,34 +79,24 @@ function findOuterFlankIndex(signals: QrsSignals, direction: Direction): number 
   return flankIndex;
 }
 
-/** Returns the fractional index from which `activity` stays under `threshold` for `QUIET_LENGTH`. */
-function findQuietIndex(
-  activity: Float64Array,
-  flankIndex: number,
-  direction: Direction,
-  threshold: number,
-): number | null {
-  let activeIndex = flankIndex;
-  for (let distance = 1; distance < MAX_FLANK_LENGTH; distance++) {
-    const index = flankIndex + direction * distance;
-    if (activity[index] >= threshold) activeIndex = index;
-    if (Math.abs(index - activeIndex) < QUIET_LENGTH) continue;
-
-    const excess = activity[activeIndex] - threshold;
-    const drop = activity[activeIndex] - activity[activeIndex + direction];
-    return excess > 0 ? activeIndex + (direction * excess) / drop : activeIndex;
-  }
-  return null;
-}
-
-/** Where the PR or ST segment is not flat, the threshold rises until that segment counts as quiet. */
+/**
+ * Returns the fractional index at which `activity` falls under the quiet threshold. That rises
+ * beyond `FLANK_LENGTH`, so the scan also ends where the PR or ST segment is not flat.
+ */
 function findEdgeIndex(signals: QrsSignals, direction: Direction): number | null {
   const { activity, peakActivity } = signals;
   const flankIndex = findOuterFlankIndex(signals, direction);
-  let threshold = QUIET_SLOPE_UV_PER_MS * SAMPLE_PERIOD_MS + QUIET_ACTIVITY_RATIO * peakActivity;
-  for (; threshold < peakActivity / 2; threshold *= THRESHOLD_GROWTH) {
-    const edgeIndex = findQuietIndex(activity, flankIndex, direction, threshold);
-    if (edgeIndex !== null) return edgeIndex;
+  const activityRatio = direction < 0 ? ONSET_ACTIVITY_RATIO : OFFSET_ACTIVITY_RATIO;
+  const minThreshold = QUIET_SLOPE_UV_PER_MS * SAMPLE_PERIOD_MS + activityRatio * peakActivity;
+  if (activity[flankIndex] <= minThreshold) return null;
+
+  let previousExcess = 0;
+  for (let distance = 0; distance < 2 * FLANK_LENGTH; distance++) {
+    const threshold = minThreshold * (1 + (distance / FLANK_LENGTH) ** THRESHOLD_EXPONENT);
+    const index = flankIndex + direction * distance;
+    const excess = activity[index] - threshold;
+    if (excess < 0) return index + (direction * excess) / (previousExcess - excess);
+    previousExcess = excess;
   }
   return null;
 }

@@ -12,6 +12,11 @@ export interface WaveBounds {
 /** -1 runs toward earlier samples, 1 toward later ones. */
 export type Direction = -1 | 1;
 
+/** Keeps the rounded edges of the QRS complex out of the segments that hold P and T. */
+export const QRS_CLEARANCE = toSampleCount(8);
+/** A mean over this radius spans one period of the ringing of the 40 Hz low-pass, and cancels it. */
+const RINGING_RADIUS = toSampleCount(12);
+
 /** Convolves with a Gaussian, which adds no ringing. The first and last 3 sigma stay as they are. */
 export function smoothGaussian(waveformUv: Float64Array, sigmaMs: number): Float64Array {
   const radius = toSampleCount(3 * sigmaMs);
@@ -64,7 +69,7 @@ export function smoothSegment(
 ): Float64Array {
   const segmentUv = waveformUv
     .slice()
-    .fill(computeLocalMean(waveformUv, startIndex + 1, 1), 0, startIndex)
-    .fill(computeLocalMean(waveformUv, endIndex - 1, 1), endIndex + 1);
+    .fill(computeLocalMean(waveformUv, startIndex + RINGING_RADIUS, RINGING_RADIUS), 0, startIndex)
+    .fill(computeLocalMean(waveformUv, endIndex - RINGING_RADIUS, RINGING_RADIUS), endIndex + 1);
   return filterZeroPhase(segmentUv, designButterworth('lowPass', 2, cutoffHz, ANALYSIS_RATE_HZ));
 }
