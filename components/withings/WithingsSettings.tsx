@@ -35,7 +35,7 @@ export function WithingsSettings(): ReactElement {
   }
   const isExpired = status.state === 'expired';
   return (
-    <View className="flex-1 bg-card">
+    <View className="flex-1 bg-card pt-2">
       <ConnectOffer
         isExpired={isExpired}
         onConnected={() => startImport('refresh')}
