@@ -59,6 +59,12 @@ test('gives the automatic values of an edited recording', () => {
   );
 });
 
+test('gives the automatic QT when an edit changes no value', () => {
+  const edits = { pOn: 2, pOff: 2, qrsOn: 2, qrsOff: 2, tEnd: 2 };
+
+  expect(getText({ edits })).toContain('Automatic values: QT 400 ms.');
+});
+
 test('marks an excluded beat at its time', () => {
   const item = createRecording({ sampleRateHz: 500 });
   const analysis = { ...item.analysis, rPeaksIdx: [500, 1000], beatIncluded: [true, false] };

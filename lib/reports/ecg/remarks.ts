@@ -44,17 +44,21 @@ function describeEdit(
       ? t('ecgReport.remarks.markerChange', { marker: t(`measures.markers.${name}`), change })
       : [];
   });
-  const changedValues = parameters
-    .filter(({ getValue }) => getValue(values) !== getValue(automaticValues))
-    .map(({ label: measure, getValue }) => {
-      const value = getValue(automaticValues);
-      return value === null
-        ? t('ecgReport.remarks.noAutomaticValue', { measure })
-        : t('ecgReport.remarks.automaticValue', { measure, value: formatNumber(value) });
-    });
+  const changedParameters = parameters.filter(
+    ({ getValue }) => getValue(values) !== getValue(automaticValues),
+  );
+  // Moving every marker by the same amount changes no value, and the sentence needs at least one.
+  const listedParameters =
+    changedParameters.length > 0 ? changedParameters : parameters.filter(({ key }) => key === 'QT');
+  const valueTexts = listedParameters.map(({ label: measure, getValue }) => {
+    const value = getValue(automaticValues);
+    return value === null
+      ? t('ecgReport.remarks.noAutomaticValue', { measure })
+      : t('ecgReport.remarks.automaticValue', { measure, value: formatNumber(value) });
+  });
   return translateRichText(t, 'ecgReport.remarks.edited', {
     changes: formatList(localizer, changes),
-    values: formatList(localizer, changedValues),
+    values: formatList(localizer, valueTexts),
   });
 }
 
