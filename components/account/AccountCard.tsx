@@ -16,7 +16,6 @@ import { useSyncStatus } from '@/lib/stores/syncStatus';
 
 import { type BackupSummary, summarizeBackup } from './summarizeBackup';
 
-
 function useAccountSummary(): BackupSummary {
   const localizer = useLocalizer();
   const { getNow } = useDependencies();

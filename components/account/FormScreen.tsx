@@ -9,7 +9,6 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
 
-
 interface FormScreenProps {
   headerTitle: string;
   icon: LucideIcon;

@@ -13,7 +13,6 @@ import { IconList } from '@/components/ui/IconList';
 import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
-
 export function SignedOutAccount(): ReactElement {
   const { t } = useLocalizer();
   return (

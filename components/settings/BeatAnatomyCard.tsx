@@ -8,7 +8,6 @@ import { MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { MEASURES } from '@/lib/measures/measures';
 
-
 const TERM_WIDTH_PT = 44;
 
 const TERMS = [

@@ -5,7 +5,6 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { type FirebaseClients, initializeClients } from '@/lib/firebase';
 
-
 import { type BackendAddress, EMULATOR_PROJECT_ID } from '../backend/address';
 
 /** Each `appName` is a separate Firebase app with its own sign-in. */

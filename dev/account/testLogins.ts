@@ -3,7 +3,6 @@ import { createUserWithEmailAndPassword, inMemoryPersistence } from 'firebase/au
 
 import type { Credentials } from '@/types/account';
 
-
 import { createEmulatorClients } from './emulatorClients';
 import type { BackendAddress } from '../backend/address';
 

@@ -6,7 +6,6 @@ import { promisify } from 'node:util';
 import { MOCK_CLIENT_ID, MOCK_CLIENT_SECRET } from '@/dev/withings/credentials';
 import firebaseConfig from '@/firebase.json';
 
-
 import { type BackendAddress, getCallbackUrl } from './address';
 
 const COPIED_PATHS = [

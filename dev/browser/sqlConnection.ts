@@ -1,4 +1,3 @@
-
 import { base64 } from '@scure/base';
 
 import { openSqlConnection } from '@/lib/platform/sqlConnection';

@@ -2,7 +2,6 @@ import { max, pairs, rollup } from 'd3-array';
 
 import { analyzeEcg, computeQtcMs } from '@/lib/ecg';
 
-
 import { createSyntheticHistory } from './syntheticHistory';
 
 const NOON = new Date(2026, 5, 15, 12).getTime();

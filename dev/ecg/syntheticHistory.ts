@@ -4,7 +4,6 @@ import { subDays } from 'date-fns/subDays';
 
 import type { EcgHeader } from '@/types/healthStore';
 
-
 import { generateEcg, type EcgOptions } from './generateEcg';
 import { createRandom, type Random } from './random';
 

@@ -2,7 +2,6 @@ import { createFakeAuthBrowser } from '@/dev/standIns/withingsApi';
 import type { PlatformDependencies } from '@/types/dependencies';
 import type { ExportedFile, ShareSheet } from '@/types/files';
 
-
 import { nodeCipher } from './cipher';
 import { loadReportFonts } from './reportFonts';
 import { openSqlJsConnection } from './sqlConnection';

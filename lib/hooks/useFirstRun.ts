@@ -44,7 +44,8 @@ export function useFirstRun(): FirstRun {
 
 export function useAcceptDisclaimer(onSuccess: () => void): UseMutationResult<void, Error, void> {
   return useServiceMutation(
-    (dependencies) => updatePreferences(dependencies, { disclaimerAcceptedAt: dependencies.getNow() }),
+    (dependencies) =>
+      updatePreferences(dependencies, { disclaimerAcceptedAt: dependencies.getNow() }),
     { onSuccess },
   );
 }

@@ -12,7 +12,6 @@ import { queryKeys } from './queryKeys';
 import { useLocalizer } from './useLocalizer';
 import { useServiceMutation, useServiceQuery } from './useService';
 
-
 export function useHealthStatus(): UseQueryResult<HealthStatus> {
   return useServiceQuery(queryKeys.healthStatus, getHealthStatus);
 }

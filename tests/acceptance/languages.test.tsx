@@ -1,6 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-
 import { createFreshInstall, createTestDependencies } from '@/tests/support/dependencies';
 import { createDailyHistory, readExportedText } from '@/tests/support/exports';
 import { pressButton, renderApp, waitForIdle } from '@/tests/support/renderApp';

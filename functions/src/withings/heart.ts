@@ -6,7 +6,6 @@ import type {
 } from '@/types/withings';
 import { z } from 'zod';
 
-
 import { sendRequest } from './request';
 
 const SECONDS_PER_DAY = 86_400;
