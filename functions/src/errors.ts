@@ -1,5 +1,6 @@
-import type { WithingsFailureReason } from '@/types/withings';
 import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
+
+import type { WithingsFailureReason } from '@/types/withings';
 
 const ERROR_CODES: Record<WithingsFailureReason, FunctionsErrorCode> = {
   linkExpired: 'failed-precondition',

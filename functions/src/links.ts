@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 
-import type { WithingsLinkStatus } from '@/types/withings';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
+
+import type { WithingsLinkStatus } from '@/types/withings';
 
 import { getAuthorizations, getLinks, type Link } from './collections';
 import { type Grant, revokeAccess } from './withings/oauth';

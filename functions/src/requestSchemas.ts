@@ -1,5 +1,6 @@
-import type { WithingsConnectRequest, WithingsSyncRequest } from '@/types/withings';
 import { z } from 'zod';
+
+import type { WithingsConnectRequest, WithingsSyncRequest } from '@/types/withings';
 
 const MAX_DOWNLOAD_COUNT = 10;
 

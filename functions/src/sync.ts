@@ -1,5 +1,6 @@
-import type { WithingsHeader, WithingsHeaderPage, WithingsRecording } from '@/types/withings';
 import { warn } from 'firebase-functions/logger';
+
+import type { WithingsHeader, WithingsHeaderPage, WithingsRecording } from '@/types/withings';
 
 import { runWithAccessToken } from './accessToken';
 import { hasReason, NoReplyError } from './errors';

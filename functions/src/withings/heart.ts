@@ -1,10 +1,11 @@
+import { z } from 'zod';
+
 import type {
   WithingsClassification,
   WithingsHeader,
   WithingsHeaderPage,
   WithingsRecording,
 } from '@/types/withings';
-import { z } from 'zod';
 
 import { sendRequest } from './request';
 

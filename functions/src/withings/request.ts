@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { WithingsFailureReason } from '@/types/withings';
 import { z } from 'zod';
+
+import type { WithingsFailureReason } from '@/types/withings';
 
 import { CallableError, NoReplyError } from '../errors';
 import { apiUrl } from '../parameters';
