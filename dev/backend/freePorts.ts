@@ -5,8 +5,8 @@ import { type BackendPorts, DEFAULT_PORTS, LOOPBACK_HOST } from './address';
 
 const PORT_OFFSET_STEP = 10_000;
 
-/** Returns the default ports, or a shifted set while `npm run dev` holds them. */
-export async function findFreePorts(offset = 0): Promise<BackendPorts> {
+/** Returns a free, shifted set of ports. The default ports stay available to `npm run dev`. */
+export async function findFreePorts(offset = PORT_OFFSET_STEP): Promise<BackendPorts> {
   const ports = {
     auth: DEFAULT_PORTS.auth + offset,
     firestore: DEFAULT_PORTS.firestore + offset,
